@@ -1,0 +1,9 @@
+from uuid import UUID
+
+
+def get_user_room(user_id: UUID) -> str:
+    return f"user:{user_id}"
+
+
+def get_session_room(session_id: str) -> str:
+    return f"session:{session_id}"
