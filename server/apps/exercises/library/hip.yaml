@@ -430,49 +430,57 @@
       - ارفع فخذك قليلًا عن البساط دون تقويس ظهرك.
       - أنزله ببطء.
 
-- id: prone-hip-internal-rotation
-  name: { en: Face-down inward hip turn, ar: تدوير الورك للداخل على البطن }
+- id: prone-hip-rotation
+  name: { en: Face-down hip rotation, ar: تدوير الورك من الاستلقاء على البطن }
   position: prone
   equipment: [mat]
   aliases:
     en:
       [
         prone hip internal rotation,
-        prone hip IR,
-        prone medial rotation,
-        prone windshield wiper,
+        prone hip external rotation,
+        prone hip IR ER,
+        prone windshield wipers,
+        prone windscreen wipers,
       ]
-    ar: [الدوران الداخلي للورك منبطحًا, ميل القدم لبره على البطن, برم الورك لجوا]
-  steps:
-    en:
-      - Lie on your front and bend one knee so your sole faces the ceiling.
-      - Let your foot move outward, away from your other leg.
-      - Keep both hips on the mat.
-      - Bring your foot back to the middle.
-    ar:
-      - استلقِ على بطنك واثنِ إحدى ركبتيك ليتجه باطن القدم نحو السقف.
-      - أمِل قدمك إلى الخارج بعيدًا عن الساق الأخرى.
-      - أبقِ حوضك ملامسًا للبساط.
-      - أعِد قدمك إلى المنتصف.
-
-- id: prone-hip-external-rotation
-  name: { en: Face-down outward hip turn, ar: تدوير الورك للخارج على البطن }
-  position: prone
-  equipment: [mat]
-  aliases:
-    en: [prone hip external rotation, prone hip ER, prone lateral rotation]
-    ar: [الدوران الخارجي للورك منبطحًا, ميل القدم لجوه على البطن, برم الورك لبرا]
+    ar: [دوران الورك منبطحًا, تمرين المساحات على البطن, برم الورك لجوا ولبرا]
   steps:
     en:
       - Lie on your front and bend one knee so your sole faces the ceiling.
       - Let your foot move inward, over your other leg.
+      - Move it outward, away from your other leg.
       - Keep both hips on the mat.
-      - Bring your foot back to the middle.
     ar:
       - استلقِ على بطنك واثنِ إحدى ركبتيك ليتجه باطن القدم نحو السقف.
       - أمِل قدمك إلى الداخل فوق الساق الأخرى.
+      - أمِلها إلى الخارج بعيدًا عن الساق الأخرى.
       - أبقِ حوضك ملامسًا للبساط.
-      - أعِد قدمك إلى المنتصف.
+
+- id: quadruped-rock-back
+  name: { en: Rock back on hands and knees, ar: إرجاع الحوض نحو الكعبين }
+  position: quadruped
+  equipment: [mat]
+  aliases:
+    en:
+      [
+        quadruped rock back,
+        quadruped rocking,
+        four-point kneeling hip flexion,
+        heel sits,
+        backward rocking,
+      ]
+    ar: [الرجوع لورا من وضع الحبو, التأرجح على أربع, ثني الورك على أربع]
+  steps:
+    en:
+      - Start on your hands and knees with your back flat.
+      - Move your hips back toward your heels.
+      - Stop before your back starts to round.
+      - Return slowly.
+    ar:
+      - ارتكز على يديك وركبتيك وظهرك مستوٍ.
+      - أرجِع حوضك نحو كعبيك.
+      - توقف قبل أن يبدأ ظهرك بالتقوّس.
+      - عُد ببطء.
 
 - id: donkey-kick
   name: { en: Donkey kick, ar: الركلة الخلفية على اليدين والركبتين }
