@@ -619,3 +619,35 @@
       - اجلس وارفع إبهامك بمستوى عينيك على بُعد ذراع.
       - أدر ذراعك ورأسك وجذعك معًا إلى أحد الجانبين.
       - أبقِ نظرك على إبهامك وأنت تستدير إلى الجانب الآخر.
+
+- id: eye-convergence
+  name: { en: Thumb to nose focus, ar: تقريب الإبهام من الأنف مع تركيز النظر }
+  position: sitting
+  equipment: [chair]
+  aliases:
+    en:
+      [
+        convergence,
+        pencil push-ups,
+        near point focus,
+        vergence exercise,
+        Cawthorne-Cooksey,
+        vestibular eye focusing,
+      ]
+    ar:
+      [
+        تقارب العينين,
+        تمرين القلم للعين,
+        قرب صباعك من مناخيرك,
+        قرب إصبعك من خشمك,
+        تأهيل دهليزي,
+      ]
+  steps:
+    en:
+      - Sit and hold your thumb up at eye level, an arm's length away.
+      - Bring your thumb slowly toward your nose, keeping both eyes on it.
+      - Stop just before it looks double, then move it away again.
+    ar:
+      - اجلس وارفع إبهامك بمستوى عينيك على بُعد ذراع.
+      - قرّب إبهامك من أنفك ببطء مع تركيز عينيك عليه.
+      - توقف قبل أن تراه مزدوجًا، ثم أبعده من جديد.
