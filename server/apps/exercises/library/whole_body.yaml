@@ -784,3 +784,49 @@
       - امشِ بجانب حائط بسرعة مريحة.
       - أدِر رأسك لتنظر إلى أحد الجانبين ثم إلى الآخر.
       - واصل المشي في خط مستقيم.
+
+- id: figure-of-eight-walk
+  name: { en: Figure-of-eight walk, ar: المشي حول كرسيين }
+  position: standing
+  equipment: [chair]
+  aliases:
+    en:
+      [
+        figure 8 walking,
+        figure eight walk,
+        Otago walking and turning around,
+        slalom walk,
+      ]
+    ar: [المشي على شكل ثمانية, المشي المتعرج, اللف حوالين الكراسي]
+  steps:
+    en:
+      - Place two chairs a few steps apart.
+      - Walk around one chair, then cross between them.
+      - Walk around the other chair in the opposite direction.
+    ar:
+      - ضع كرسيين تفصل بينهما بضع خطوات.
+      - امشِ حول أحد الكرسيين ثم اعبر بينهما.
+      - امشِ حول الكرسي الآخر في الاتجاه المعاكس.
+
+- id: backward-step
+  name: { en: Backward step and return, ar: الخطوة إلى الخلف والعودة }
+  position: standing
+  equipment: [chair]
+  aliases:
+    en:
+      [
+        protective stepping,
+        stepping strategy,
+        reactive step practice,
+        step back,
+      ]
+    ar: [خطوة لورا, فشخة لورا, خطوة استعادة التوازن]
+  steps:
+    en:
+      - Stand beside a chair and hold its back.
+      - Take a firm step backward and put your weight on that foot.
+      - Step forward to bring your feet together again.
+    ar:
+      - قف بجانب كرسي وأمسك بظهره.
+      - اخطُ خطوة ثابتة إلى الخلف وحمّل وزنك على تلك القدم.
+      - اخطُ إلى الأمام لتضمّ قدميك من جديد.
