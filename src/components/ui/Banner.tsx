@@ -1,0 +1,112 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { IconButton } from "@/components/ui/IconButton";
+import { SpringPressable } from "@/components/ui/SpringPressable";
+import { radius, sizes, spacing, type Tone, tones } from "@/constants/theme";
+import { useColors } from "@/hooks/theme/colors";
+
+type BannerProps = {
+  message: string;
+  title?: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: { label: string; onPress: () => void };
+  onDismiss?: () => void;
+  style?: StyleProp<ViewStyle>;
+};
+
+const DEFAULT_ICONS: Record<Tone, IconName> = {
+  neutral: "circle-info",
+  info: "circle-info",
+  accent: "triangle-exclamation",
+  success: "circle-check",
+  danger: "circle-exclamation",
+};
+
+function Banner({
+  message,
+  title,
+  tone = "info",
+  icon = DEFAULT_ICONS[tone],
+  action,
+  onDismiss,
+  style,
+}: BannerProps): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { foreground, background } = tones[tone];
+
+  return (
+    <View
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
+      <View
+        accessible
+        role={tone === "danger" ? "alert" : "status"}
+        aria-live="polite"
+        style={styles.content}
+      >
+        <Icon name={icon} size={15} color={foreground} />
+        <View style={styles.texts}>
+          {!!title && (
+            <AppText variant="label" weight="semibold" color={foreground}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant="label" color={foreground}>
+            {message}
+          </AppText>
+        </View>
+      </View>
+      {action && (
+        <SpringPressable onPress={() => action.onPress()} style={styles.action}>
+          <AppText
+            variant="label"
+            weight="semibold"
+            color={foreground}
+            align="center"
+          >
+            {action.label}
+          </AppText>
+        </SpringPressable>
+      )}
+      {onDismiss && (
+        <IconButton
+          icon="xmark"
+          color={foreground}
+          label={t("common.dismiss")}
+          onPress={onDismiss}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    borderRadius: radius.card,
+  },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+  },
+  texts: { flex: 1 },
+  action: {
+    justifyContent: "center",
+    maxWidth: "45%",
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+  },
+});
+
+export { Banner };

@@ -1,0 +1,12 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useContext } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+/** Returns the bottom safe-area inset, or 0 when a tab bar already covers it. */
+function useBottomInset(): number {
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  return tabBarHeight === undefined ? insets.bottom : 0;
+}
+
+export { useBottomInset };

@@ -1,0 +1,10 @@
+import { useState } from "react";
+import type { LayoutChangeEvent } from "react-native";
+
+/** Returns a view's height and the `onLayout` handler that measures it. */
+function useMeasuredHeight(): [number, (event: LayoutChangeEvent) => void] {
+  const [height, setHeight] = useState(0);
+  return [height, (event) => setHeight(event.nativeEvent.layout.height)];
+}
+
+export { useMeasuredHeight };

@@ -1,0 +1,51 @@
+import {
+  addDays,
+  differenceInCalendarDays,
+  format,
+  getDay,
+  parseISO,
+} from "date-fns";
+
+/** A Gregorian date as `YYYY-MM-DD`. String order is chronological order. */
+type CalendarDate = string;
+
+/** Returns the date that `instant` falls on in the device's time zone. */
+function toCalendarDate(instant: Date): CalendarDate {
+  return format(instant, "yyyy-MM-dd");
+}
+
+/** Returns local midnight of `date`. `new Date(date)` would return UTC midnight. */
+function parseCalendarDate(date: CalendarDate): Date {
+  return parseISO(date);
+}
+
+function getToday(): CalendarDate {
+  return toCalendarDate(new Date());
+}
+
+function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(parseCalendarDate(date), dayCount));
+}
+
+/** The result is negative when `end` is before `start`. */
+function countDaysBetween(start: CalendarDate, end: CalendarDate): number {
+  return differenceInCalendarDays(
+    parseCalendarDate(end),
+    parseCalendarDate(start)
+  );
+}
+
+/** Returns 0 for Sunday to 6 for Saturday, as in `daysOfWeek`. */
+function getDayOfWeek(date: CalendarDate): number {
+  return getDay(parseCalendarDate(date));
+}
+
+export {
+  addCalendarDays,
+  countDaysBetween,
+  getDayOfWeek,
+  getToday,
+  parseCalendarDate,
+  toCalendarDate,
+};
+export type { CalendarDate };
