@@ -70,7 +70,6 @@ DATABASES["default"].setdefault("OPTIONS", {}).update(
 )
 
 REDIS_URL = env.str("REDIS_URL")
-REDIS_TIMEOUT_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
 
 MEDIA_ROOT = env.str("MEDIA_ROOT")
 
@@ -129,6 +128,7 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_SUFFIX": "",
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "ENUM_NAME_OVERRIDES": {
         "BodyRegion": "apps.exercises.choices.BodyRegion",
@@ -138,8 +138,16 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
         "StartingPosition": "apps.exercises.choices.StartingPosition",
         "Language": "apps.common.languages.Language",
         "Role": "apps.accounts.models.Role",
+        "InviteStatus": "apps.patients.models.InviteStatus",
+        "PatientStatus": "apps.patients.models.PatientStatus",
+        "ProgramStatus": "apps.programs.models.ProgramStatus",
+        "Side": "apps.programs.models.Side",
+        "TemplateSide": "apps.programs.models.TemplateSide",
     },
     "POSTPROCESSING_HOOKS": [
+        "config.openapi.add_event_payloads",
+        "config.openapi.require_response_fields",
+        "config.openapi.add_error_responses",
         "drf_spectacular.hooks.postprocess_schema_enums",
         "drf_spectacular.contrib.djangorestframework_camel_case.camelize_serializer_fields",
     ],
@@ -148,10 +156,51 @@ SPECTACULAR_SETTINGS: dict[str, Any] = {
 # Background jobs
 
 CELERY_BROKER_URL = REDIS_URL
+# A request that queues a task gives up at once if Redis is down; a worker keeps reconnecting.
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "max_retries": 0,
+    "socket_connect_timeout": 0.5,
+    "socket_timeout": 2,
+}
+CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_IGNORE_RESULT = True
+CELERY_WORKER_HIJACK_ROOT_LOGGER = False
+CELERY_IMPORTS = ["apps.workflows.media_cleanup.tasks"]
 CELERY_BEAT_SCHEDULE = {
+    "delete-expired-media": {
+        "task": "apps.workflows.media_cleanup.tasks.delete_expired_media",
+        "schedule": timedelta(hours=6),
+    },
+    "delete-expired-credentials": {
+        "task": "apps.accounts.tasks.delete_expired_credentials",
+        "schedule": timedelta(hours=1),
+    },
+    "send-unread-message-emails": {
+        "task": "apps.messaging.tasks.send_unread_message_emails",
+        "schedule": timedelta(minutes=1),
+    },
     "send-due-emails": {
         "task": "apps.common.tasks.send_due_emails",
         "schedule": timedelta(seconds=30),
+    },
+}
+
+# Logging
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "formatters": {
+        "redacting": {
+            "class": "apps.common.log_formatter.RedactingFormatter",
+            "format": "%(asctime)s %(levelname)s %(name)s %(message)s",
+        }
+    },
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+    # Replaces uvicorn's own handlers, which print query strings and exception messages.
+    "loggers": {
+        "uvicorn": {"handlers": ["console"], "propagate": False},
+        "uvicorn.access": {"handlers": ["console"], "propagate": False},
     },
 }

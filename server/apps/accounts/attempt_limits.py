@@ -9,8 +9,9 @@ from django.db import connection, transaction
 from django.utils import timezone
 from rest_framework.request import Request
 
+from apps.accounts.authentication import get_request_user
 from apps.accounts.client_address import get_client_address
-from apps.accounts.errors import FailedAttemptError, TooManyAttemptsError
+from apps.accounts.errors import FailedAttemptError, IncorrectPasswordError, TooManyAttemptsError
 from apps.accounts.hashing import compute_keyed_hash
 from apps.accounts.models import Attempt
 
@@ -19,6 +20,7 @@ WINDOW = timedelta(minutes=WINDOW_MINUTES)
 MAX_PASSWORD_FAILURES_PER_ACCOUNT = 10
 MAX_PASSWORD_FAILURES_PER_ADDRESS = 100
 MAX_CODE_FAILURES_PER_ADDRESS = 20
+MAX_CODE_EMAILS_PER_ACCOUNT = 5
 
 
 @dataclass(frozen=True)
@@ -63,6 +65,23 @@ def limit_code_attempts(request: Request) -> AbstractContextManager[None]:
     """Guard a block that checks an invite, confirmation or reset code."""
     address = get_client_address(request)
     return _limit_failures(AttemptLimit(f"code:{address}", MAX_CODE_FAILURES_PER_ADDRESS))
+
+
+def verify_current_password(request: Request, password: str) -> None:
+    """Raise IncorrectPasswordError unless `password` is that of the signed-in user."""
+    user = get_request_user(request)
+    with limit_password_attempts(request, str(user.id)):
+        if not user.check_password(password):
+            raise IncorrectPasswordError
+
+
+@transaction.atomic
+def limit_code_emails(account_key: str) -> None:
+    """Count a request for an emailed code, or raise TooManyAttemptsError at the limit."""
+    limit = AttemptLimit(f"email:{account_key}", MAX_CODE_EMAILS_PER_ACCOUNT)
+    limit.acquire_lock()
+    limit.check_count()
+    limit.record_attempt()
 
 
 @contextmanager

@@ -1,3 +1,4 @@
+from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework.exceptions import NotAuthenticated
 from rest_framework.request import Request
 from rest_framework_simplejwt.authentication import JWTAuthentication
@@ -27,6 +28,11 @@ class AccountAuthentication(JWTAuthentication):
             return users.get(device_sessions=validated_token[SESSION_ID_CLAIM])
         except User.DoesNotExist as error:
             raise InvalidTokenError from error
+
+
+class AccountAuthenticationScheme(SimpleJWTScheme):
+    target_class = "apps.accounts.authentication.AccountAuthentication"
+    name = "anyAccount"
 
 
 def get_request_user(request: Request) -> User:

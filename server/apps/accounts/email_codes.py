@@ -2,6 +2,7 @@
 
 from datetime import timedelta
 
+from django.db import transaction
 from django.utils import timezone
 from django.utils.crypto import constant_time_compare
 
@@ -52,6 +53,7 @@ def consume_email_code(*, user: User, purpose: EmailCodePurpose, code: str) -> N
     email_code.delete()
 
 
+@transaction.atomic
 def _send_code(user: User, purpose: EmailCodePurpose, lifetime: timedelta) -> None:
     if user.email is None:
         return

@@ -38,13 +38,19 @@ class InvalidTokenError(AuthenticationFailed):
     default_detail = "The token is malformed, expired or revoked."
 
 
-class RecentSignInRequiredError(ApiError):
-    status_code = status.HTTP_403_FORBIDDEN
-    default_code = "recent_sign_in_required"
-    default_detail = "This operation requires a password sign-in within the last 5 minutes."
-
-
 class AlreadyInClinicError(ApiError):
     status_code = status.HTTP_409_CONFLICT
     default_code = "already_in_clinic"
     default_detail = "The therapist already belongs to a clinic."
+
+
+class LastAdminError(ApiError):
+    status_code = status.HTTP_409_CONFLICT
+    default_code = "last_admin"
+    default_detail = "A clinic needs at least one admin."
+
+
+class ProfileRequiredError(ApiError):
+    status_code = status.HTTP_409_CONFLICT
+    default_code = "profile_required"
+    default_detail = "This operation requires a profile. Call PUT /me/profile first."

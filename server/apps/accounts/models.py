@@ -1,4 +1,5 @@
 from typing import ClassVar
+from uuid import UUID
 
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
@@ -59,6 +60,10 @@ class User(BaseModel, AbstractBaseUser):
         """Return None for a patient, and for a therapist before profile setup."""
         return getattr(self, "therapist_profile", None)
 
+    def get_clinic_id(self) -> UUID | None:
+        profile = self.get_profile()
+        return profile.clinic_id if profile else None
+
     def get_clinic(self) -> "Clinic | None":
         profile = self.get_profile()
         return profile.clinic if profile else None
@@ -67,6 +72,10 @@ class User(BaseModel, AbstractBaseUser):
 class Clinic(BaseModel):
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     created_by = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
+
+    def get_members(self) -> models.QuerySet["TherapistProfile"]:
+        """Return the therapists' profiles, the longest-serving first."""
+        return self.therapist_profiles.select_related("user").order_by("clinic_joined_at")
 
 
 class TherapistProfile(BaseModel):

@@ -39,6 +39,21 @@ class RefreshTokenSerializer(serializers.Serializer[None]):
     refresh = serializers.CharField()
 
 
+class PasswordChangeSerializer(serializers.Serializer[None]):
+    current_password = PasswordField()
+    new_password = NewPasswordField()
+
+
+class PasswordResetSerializer(serializers.Serializer[None]):
+    email = EmailField()
+
+
+class PasswordResetConfirmationSerializer(serializers.Serializer[None]):
+    email = EmailField()
+    code = CodeField()
+    password = NewPasswordField()
+
+
 class EmailChangeSerializer(serializers.Serializer[None]):
     email = EmailField()
     password = PasswordField()

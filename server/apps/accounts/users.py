@@ -1,6 +1,8 @@
 from django.db import IntegrityError, transaction
+from rest_framework.exceptions import PermissionDenied
 
-from apps.accounts.models import User
+from apps.accounts.errors import ProfileRequiredError
+from apps.accounts.models import TherapistProfile, User
 from apps.common.errors import FieldError
 
 
@@ -13,3 +15,12 @@ def save_user(user: User, *, update_fields: list[str] | None = None) -> None:
         if user.email and User.objects.filter(email=user.email).exclude(id=user.id).exists():
             raise FieldError("email", "email_taken", "Another account has this email.") from error
         raise
+
+
+def get_required_profile(user: User) -> TherapistProfile:
+    if not user.is_therapist:
+        raise PermissionDenied("Only a therapist has a profile.")
+    profile = user.get_profile()
+    if profile is None:
+        raise ProfileRequiredError
+    return profile

@@ -6,20 +6,13 @@ from typing import Any
 
 from django.db import OperationalError
 from django.http import Http404, HttpRequest, JsonResponse
-from rest_framework import status
 from rest_framework.exceptions import APIException, ErrorDetail, NotFound, ValidationError
 from rest_framework.response import Response
 from rest_framework.views import exception_handler
 
-from apps.common.errors import ApiError
+from apps.common.errors import DatabaseUnavailableError
 
 logger = logging.getLogger(__name__)
-
-
-class DatabaseUnavailableError(ApiError):
-    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
-    default_code = "service_unavailable"
-    default_detail = "The database is unavailable. Retry the request."
 
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:

@@ -8,6 +8,12 @@ class ApiError(APIException):
     status_code: int = status.HTTP_400_BAD_REQUEST
 
 
+class DatabaseUnavailableError(ApiError):
+    status_code = status.HTTP_503_SERVICE_UNAVAILABLE
+    default_code = "service_unavailable"
+    default_detail = "The database is unavailable. Retry the request."
+
+
 class FieldError(ValidationError):
     """A validation error with `code` on the request field `field`."""
 

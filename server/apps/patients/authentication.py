@@ -1,9 +1,11 @@
+from drf_spectacular.contrib.rest_framework_simplejwt import SimpleJWTScheme
 from rest_framework import status
 from rest_framework_simplejwt.tokens import Token
 
 from apps.accounts.authentication import AccountAuthentication
 from apps.accounts.models import User
 from apps.common.errors import ApiError
+from apps.patients.models import PatientStatus
 
 
 class AccessEndedError(ApiError):
@@ -23,6 +25,11 @@ class ActiveAccountAuthentication(AccountAuthentication):
     # simplejwt's return type is a type variable that no argument binds.
     def get_user(self, validated_token: Token) -> User:  # type: ignore[override]
         user = super().get_user(validated_token)
-        if hasattr(user, "patient") and user.patient.status == "archived":
+        if hasattr(user, "patient") and user.patient.status == PatientStatus.ARCHIVED:
             raise AccessEndedError
         return user
+
+
+class ActiveAccountAuthenticationScheme(SimpleJWTScheme):
+    target_class = "apps.patients.authentication.ActiveAccountAuthentication"
+    name = "activeAccount"

@@ -16,6 +16,8 @@ from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 
 from apps.realtime.rooms import get_session_room, get_user_room
 
+REDIS_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
+
 
 class Event(StrEnum):
     PROGRAM_UPDATED = "program:updated"
@@ -27,9 +29,7 @@ class Event(StrEnum):
 
 @cache
 def get_publisher() -> socketio.RedisManager:
-    return socketio.RedisManager(
-        settings.REDIS_URL, write_only=True, redis_options=settings.REDIS_TIMEOUT_OPTIONS
-    )
+    return socketio.RedisManager(settings.REDIS_URL, write_only=True, redis_options=REDIS_OPTIONS)
 
 
 def emit_event(

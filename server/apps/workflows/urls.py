@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import include, path
 
-urlpatterns: list[URLPattern] = []
+urlpatterns = [
+    path("", include("apps.workflows.account_deletion.urls")),
+    path("", include("apps.workflows.archiving.urls")),
+    path("", include("apps.workflows.clinics.urls")),
+    path("", include("apps.workflows.credentials.urls")),
+    path("", include("apps.workflows.exercise_editing.urls")),
+    path("", include("apps.workflows.me.urls")),
+]

@@ -2,6 +2,7 @@ import factory
 from django.utils import timezone
 from factory.django import DjangoModelFactory, Password
 
+from apps.accounts.clinics import create_clinic_invite
 from apps.accounts.models import Clinic, Role, TherapistProfile, User
 from apps.common.codes import generate_code
 
@@ -49,3 +50,7 @@ class PatientUserFactory(UserFactory):
     display_name = "Sam Test"
     email = None
     username = factory.LazyFunction(generate_code)
+
+
+def create_clinic_code(clinic):
+    return create_clinic_invite(clinic=clinic, created_by=UserFactory()).code
