@@ -781,7 +781,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/FeedbackRequestRequest'
+              $ref: '#/components/schemas/FeedbackCreateRequest'
         required: true
       security:
       - anyAccount: []
@@ -1514,7 +1514,7 @@ paths:
         content:
           application/json:
             schema:
-              $ref: '#/components/schemas/MessageRequestRequest'
+              $ref: '#/components/schemas/MessageCreateRequest'
         required: true
       security:
       - activeAccount: []
@@ -2984,7 +2984,7 @@ components:
       - reviewedAt
       - scheduledCount
       - submittedAt
-    FeedbackRequestRequest:
+    FeedbackCreateRequest:
       type: object
       properties:
         id:
@@ -3268,6 +3268,22 @@ components:
       - senderId
       - sentAt
       - threadPatientId
+    MessageCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        body:
+          type: string
+          maxLength: 4000
+        attachmentKey:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - body
+      - id
     MessageNewEvent:
       type: object
       properties:
@@ -3301,22 +3317,6 @@ components:
       - patientId
       - readAt
       - readerId
-    MessageRequestRequest:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-        body:
-          type: string
-          maxLength: 4000
-        attachmentKey:
-          type: string
-          format: uuid
-          nullable: true
-      required:
-      - body
-      - id
     PaginatedCatalogExerciseList:
       type: object
       required:

@@ -38,7 +38,7 @@ class DeviceTimeField(serializers.DateTimeField):
         return device_time
 
 
-class FeedbackRequestSerializer(serializers.Serializer[None]):
+class FeedbackCreateSerializer(serializers.Serializer[None]):
     id = serializers.UUIDField()
     program_id = serializers.UUIDField()
     program_version = serializers.IntegerField(min_value=1)

@@ -16,7 +16,7 @@ from apps.feedback.progress import build_adherence_report
 from apps.feedback.serializers import (
     AdherenceQuerySerializer,
     AdherenceSerializer,
-    FeedbackRequestSerializer,
+    FeedbackCreateSerializer,
     FeedbackReviewSerializer,
     FeedbackSerializer,
 )
@@ -29,10 +29,10 @@ class FeedbackSubmitView(APIView):
     authentication_classes = [AccountAuthentication]
     permission_classes = [IsPatient]
 
-    @extend_schema(request=FeedbackRequestSerializer, responses=FeedbackSerializer)
+    @extend_schema(request=FeedbackCreateSerializer, responses=FeedbackSerializer)
     def post(self, request: Request) -> Response:
         """Respond with the stored entry for `date`: the one with the latest `submittedAt`."""
-        submission = Submission(**validate_body(FeedbackRequestSerializer, request))
+        submission = Submission(**validate_body(FeedbackCreateSerializer, request))
         patient = get_request_user(request).patient
         entry = submit_feedback(patient_id=patient.id, submission=submission)
         return Response(FeedbackSerializer(entry).data)

@@ -10,7 +10,7 @@ from apps.messaging.models import Message
 from apps.patients.models import PatientStatus
 
 
-class MessageRequestSerializer(serializers.Serializer[None]):
+class MessageCreateSerializer(serializers.Serializer[None]):
     id = serializers.UUIDField()
     body = TextField(allow_blank=True)
     attachment_key = serializers.UUIDField(required=False, allow_null=True)

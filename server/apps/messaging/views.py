@@ -14,8 +14,8 @@ from apps.common.views import validate_body
 from apps.messaging.inbox import NEWEST_FIRST, select_last_messages
 from apps.messaging.models import Message
 from apps.messaging.serializers import (
+    MessageCreateSerializer,
     MessageNewEventSerializer,
-    MessageRequestSerializer,
     MessageSerializer,
     ReadReceiptSerializer,
     ThreadSerializer,
@@ -41,11 +41,11 @@ class MessageListView(generics.ListAPIView[Message]):
         patient = get_visible_patient(self.request, self.kwargs["pk"])
         return Message.objects.filter(thread_patient=patient).select_related("attachment")
 
-    @extend_schema(request=MessageRequestSerializer, responses={200: MessageSerializer})
+    @extend_schema(request=MessageCreateSerializer, responses={200: MessageSerializer})
     def post(self, request: Request, pk: UUID) -> Response:
         """Send a message. A retry with the same `id` responds with the stored message."""
         patient = get_visible_patient(request, pk)
-        fields = validate_body(MessageRequestSerializer, request)
+        fields = validate_body(MessageCreateSerializer, request)
         message, is_created = get_or_create_message(
             message_id=fields["id"],
             patient_id=patient.id,
