@@ -1,0 +1,59 @@
+"""Light stemming of normalized English and Arabic words."""
+
+import re
+from functools import lru_cache
+
+from apps.exercises.search.normalization import normalize_text
+
+_FUNCTION_WORDS = (
+    "a an and at by for from in into of on or the to using with your "
+    "ال في على إلى من مع عن أو و ب ل ع أثناء باستخدام بواسطة"
+)
+# True of many exercises but written in few, so "knee strengthening" would find almost nothing.
+_GENERIC_WORDS = (
+    "exercise exercises workout rehab rehabilitation strength strengthen strengthening "
+    "range motion rom تمرين تمارين التمرين التمارين تأهيل تقوية لتقوية"
+)
+STOP_WORDS = frozenset(normalize_text(f"{_FUNCTION_WORDS} {_GENERIC_WORDS}").split())
+
+# The article, alone or after the clitics and, then, with, like, on and for.
+_ARABIC_ARTICLE = re.compile(r"^[وف]?(?:[بكع]?ال|لل)(?=..)")
+# The endings of duals, plurals, adjectives, feminine forms and adverbs.
+_ARABIC_SUFFIX = re.compile(r"(?<=...)(?:تين|تان|تي|ين|ان|ات|يه|يا|ي|ه|ا)$")
+
+_ENGLISH_SUFFIX_RULES = [
+    (re.compile(pattern), replacement)
+    for pattern, replacement in [
+        (r"(?<=..)ies$", "y"),  # butterflies
+        (r"(?<=.[^su])s$", ""),  # squats
+        (r"(?<=...)i[sz](?:e|ed|er|ing|ation)$", "iz"),  # mobilise, mobilization
+        (r"([aeiouy].*)(?:ing|(?<!e)ed)$", r"\1"),  # bridging, resisted
+        (r"(?<=....)ion$", ""),  # flexion
+        (r"(?<=...)e$", ""),  # bridge
+        (r"(?<=..)([bdgmnprt])\1$", r"\1"),  # squatt(ing)
+    ]
+]
+
+
+def remove_stop_words(words: list[str]) -> list[str]:
+    """Return `words` without stop words, or unchanged if it has nothing else."""
+    return [word for word in words if word not in STOP_WORDS] or words
+
+
+def strip_article(word: str) -> str:
+    return _ARABIC_ARTICLE.sub("", word)
+
+
+@lru_cache(maxsize=16_384)
+def get_stem(word: str) -> str:
+    """Return the form that all inflections of `word` share. It need not be a real word."""
+    if not word.isascii():
+        return _ARABIC_SUFFIX.sub("", strip_article(word))
+    for pattern, replacement in _ENGLISH_SUFFIX_RULES:
+        word = pattern.sub(replacement, word)
+    return word
+
+
+def build_phrase_key(words: list[str]) -> str:
+    """Return a key that ignores the order, inflection and stop words of a phrase."""
+    return " ".join(sorted(map(get_stem, remove_stop_words(words))))

@@ -1,0 +1,5 @@
+from django.urls import path
+
+from apps.media.views import MediaUploadView
+
+urlpatterns = [path("media", MediaUploadView.as_view())]
