@@ -62,9 +62,14 @@ TEMPLATES = [
 # Storage
 
 DATABASES = {"default": env.db_url("DATABASE_URL")}
-DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {}).update(
-    pool={"min_size": 1, "max_size": env.int("DATABASE_POOL_SIZE", default=10), "timeout": 10},
+    pool={
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "timeout": 10,
+        # Bounds the exponential backoff, so that requests succeed soon after a long outage.
+        "reconnect_timeout": 5,
+    },
     # JIT compilation takes longer than any query of this API.
     options="-c jit=off -c pg_trgm.word_similarity_threshold=0.5",
 )

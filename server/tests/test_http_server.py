@@ -67,11 +67,14 @@ def test_access_log_omits_query_string(http_client, api_process):
     assert "Samira" not in api_process.log_path.read_text()
 
 
-def test_server_recovers_from_terminated_database_connections(http_client):
+def test_terminated_database_connections_fail_only_one_request(http_client):
     http_client.get("/health")
     terminate_server_connections()
 
-    assert http_client.get("/health").json() == {"status": "ok"}
+    first_response = http_client.get("/health")
+    second_response = http_client.get("/health")
+
+    assert (first_response.status_code, second_response.status_code) == (503, 200)
 
 
 def test_failed_publish_does_not_fail_request(http_client, redis_outage, therapist):

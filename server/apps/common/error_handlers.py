@@ -2,9 +2,10 @@
 
 import logging
 from collections.abc import Iterator
-from typing import Any
+from typing import Any, cast
 
-from django.db import OperationalError
+from django.db import OperationalError, connections
+from django.db.backends.postgresql.base import DatabaseWrapper
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework.exceptions import APIException, ErrorDetail, NotFound, ValidationError
 from rest_framework.response import Response
@@ -14,18 +15,31 @@ from apps.common.errors import DatabaseUnavailableError
 
 logger = logging.getLogger(__name__)
 
+NON_FIELD_ERRORS_KEY = "non_field_errors"
+
 
 def handle_api_exception(exception: Exception, context: dict[str, Any]) -> Response | None:
     if isinstance(exception, Http404):
         exception = NotFound()
     elif isinstance(exception, OperationalError):
         logger.error("Database operation failed", exc_info=exception)
+        _replace_broken_connections()
         exception = DatabaseUnavailableError()
 
     response = exception_handler(exception, context)
     if response is not None and isinstance(exception, APIException):
         response.data = _build_error_body(exception)
     return response
+
+
+def _replace_broken_connections() -> None:
+    """Check the whole pool at once, because a database restart breaks every connection.
+
+    CONN_HEALTH_CHECKS backs off after each broken connection, and exceeds the pool's timeout.
+    """
+    database = cast(DatabaseWrapper, connections["default"])
+    if database.pool is not None:
+        database.pool.check()
 
 
 def _build_error_body(exception: APIException) -> dict[str, object]:
@@ -35,7 +49,7 @@ def _build_error_body(exception: APIException) -> dict[str, object]:
     fields: dict[str, list[str | None]] = {}
     messages = []
     for path, detail in _flatten_details(exception.detail, path=()):
-        field = ".".join(path) or "non_field_errors"
+        field = ".".join(path) or NON_FIELD_ERRORS_KEY
         fields.setdefault(field, []).append(detail.code)
         messages.append(f"{field}: {detail}")
     return {"code": "validation_error", "message": " ".join(messages), "fields": fields}
@@ -49,7 +63,8 @@ def _flatten_details(
         yield path, detail
     elif isinstance(detail, dict):
         for key, child in detail.items():
-            yield from _flatten_details(child, (*path, str(key)))
+            child_path = path if key == NON_FIELD_ERRORS_KEY else (*path, str(key))
+            yield from _flatten_details(child, child_path)
     elif isinstance(detail, list):
         for index, child in enumerate(detail):
             child_path = path if isinstance(child, ErrorDetail) else (*path, str(index))
