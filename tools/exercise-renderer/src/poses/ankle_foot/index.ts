@@ -1,0 +1,5 @@
+import { EXERCISES as STRETCHES } from "./stretches";
+
+const EXERCISES = [...STRETCHES];
+
+export { EXERCISES };

@@ -1,0 +1,5 @@
+import { EXERCISES as QUADRUPED } from "./quadruped";
+
+const EXERCISES = [...QUADRUPED];
+
+export { EXERCISES };

@@ -1,0 +1,5 @@
+import { EXERCISES as MOVEMENTS } from "./movements";
+
+const EXERCISES = [...MOVEMENTS];
+
+export { EXERCISES };

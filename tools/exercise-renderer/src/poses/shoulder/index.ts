@@ -1,0 +1,5 @@
+import { EXERCISES as BANDS } from "./bands";
+
+const EXERCISES = [...BANDS];
+
+export { EXERCISES };

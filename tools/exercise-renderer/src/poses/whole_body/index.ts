@@ -1,0 +1,5 @@
+import { EXERCISES as TRANSFERS } from "./transfers";
+
+const EXERCISES = [...TRANSFERS];
+
+export { EXERCISES };

@@ -1,0 +1,5 @@
+import { EXERCISES as WRIST } from "./wrist";
+
+const EXERCISES = [...WRIST];
+
+export { EXERCISES };
