@@ -1,9 +1,11 @@
 from typing import Any
+from uuid import UUID
 
 from rest_framework import serializers
 from rest_framework.exceptions import ErrorDetail
 
 from apps.accounts.authentication import get_request_user
+from apps.accounts.models import User
 from apps.exercises.models import Exercise
 from apps.programs.models.dosage import (
     DAY_OF_WEEK_RANGE,
@@ -44,19 +46,26 @@ class ExerciseDosageSerializer(serializers.Serializer[Any]):
 
 
 class ItemContainerSerializer(serializers.Serializer[None]):
-    # The base of request bodies with `items`. One query checks the exercises of all items.
-
     def validate_items(self, items: list[dict[str, Any]]) -> list[dict[str, Any]]:
-        visible_ids = set(
-            Exercise.objects.filter_by_viewer(get_request_user(self.context["request"]))
-            .filter(id__in=[item["exercise_id"] for item in items])
-            .values_list("id", flat=True)
+        """Check all exercises together, where a related field would run one query per item."""
+        invisible_ids = _find_invisible_exercise_ids(
+            get_request_user(self.context["request"]), {item["exercise_id"] for item in items}
         )
         errors = {
             str(index): {"exercise_id": [ErrorDetail("Exercise not found.", "does_not_exist")]}
             for index, item in enumerate(items)
-            if item["exercise_id"] not in visible_ids
+            if item["exercise_id"] in invisible_ids
         }
         if errors:
             raise serializers.ValidationError(errors)
         return items
+
+
+def _find_invisible_exercise_ids(therapist: User, exercise_ids: set[UUID]) -> set[UUID]:
+    # The library query usually finds every id, and is much cheaper than `filter_by_viewer`.
+    library = Exercise.objects.filter_library(therapist).filter(id__in=exercise_ids)
+    remaining_ids = exercise_ids - set(library.values_list("id", flat=True))
+    if not remaining_ids:
+        return remaining_ids
+    used_exercises = Exercise.objects.filter_by_viewer(therapist).filter(id__in=remaining_ids)
+    return remaining_ids - set(used_exercises.values_list("id", flat=True))

@@ -29,7 +29,7 @@ class TemplateSerializer(serializers.Serializer[ProgramTemplate]):
 
 
 class TemplateUpdateSerializer(serializers.Serializer[None]):
-    title = NameField()
+    title = NameField(required=False)
 
 
 class TemplateCreateSerializer(ItemContainerSerializer):

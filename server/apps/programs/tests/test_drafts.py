@@ -15,7 +15,10 @@ def test_new_program_is_a_draft_with_version_0(therapist_client, patient):
 
 
 def test_array_order_sets_item_positions(therapist_client, patient):
-    items = [build_item(ExerciseFactory(name_en=name)) for name in ["Squat", "Bridge"]]
+    items = [
+        build_item(ExerciseFactory(name_en="Squat")),
+        build_item(ExerciseFactory(name_en="Bridge")),
+    ]
 
     first_item, second_item = post_program(therapist_client, patient, items=items).json()["items"]
 

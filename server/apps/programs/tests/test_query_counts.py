@@ -13,7 +13,11 @@ from apps.programs.tests.requests import build_item, post_program, put_program
 pytestmark = pytest.mark.parametrize("row_count", [1, 10])
 
 
-def save_repeatedly(client, program, count):
+def build_items(count):
+    return [build_item() for _ in range(count)]
+
+
+def create_revisions(client, program, count):
     for version in range(1, count + 1):
         put_program(client, program, version=version, items=[build_item()])
 
@@ -33,7 +37,7 @@ def test_reading_a_program(patient, patient_client, django_assert_num_queries, r
 
 
 def test_creating_a_draft(therapist_client, patient, django_assert_num_queries, row_count):
-    items = [build_item() for _ in range(row_count)]
+    items = build_items(row_count)
 
     with django_assert_num_queries(12):
         post_program(therapist_client, patient, items=items)
@@ -49,7 +53,7 @@ def test_replacing_a_program(therapist_client, patient, django_assert_num_querie
 
 def test_saving_an_active_program(therapist_client, patient, django_assert_num_queries, row_count):
     program = create_active_program(patient=patient, item_count=row_count)
-    items = [build_item() for _ in range(row_count)]
+    items = build_items(row_count)
     body = {"title": "Week 2", "startDate": "2027-01-04", "version": 1, "items": items}
 
     with django_assert_num_queries(15):
@@ -58,14 +62,14 @@ def test_saving_an_active_program(therapist_client, patient, django_assert_num_q
 
 def test_listing_revisions(therapist_client, patient, django_assert_num_queries, row_count):
     program = create_active_program(patient=patient)
-    save_repeatedly(therapist_client, program, row_count)
+    create_revisions(therapist_client, program, row_count)
 
     with django_assert_num_queries(4):
         therapist_client.get(f"/programs/{program.id}/revisions")
 
 
 def test_listing_recent_dosages(therapist_client, patient, django_assert_num_queries, row_count):
-    post_program(therapist_client, patient, items=[build_item() for _ in range(row_count)])
+    post_program(therapist_client, patient, items=build_items(row_count))
 
     with django_assert_num_queries(2):
         therapist_client.get("/recent-dosages")

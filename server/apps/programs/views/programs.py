@@ -39,7 +39,8 @@ def build_program_response(
     return Response(ProgramSerializer(program, context={"request": request}).data, status_code)
 
 
-class ProgramFilter(django_filters.FilterSet):
+# django-filter has no type annotations.
+class ProgramFilter(django_filters.FilterSet):  # type: ignore[misc]
     patient = django_filters.UUIDFilter()
     status = django_filters.ChoiceFilter(choices=ProgramStatus.choices)
 

@@ -77,7 +77,9 @@ class TemplateDetailView(APIView):
     def patch(self, request: Request, pk: UUID) -> Response:
         template = get_owned_template(request, pk)
         body = validate_body(TemplateUpdateSerializer, request)
-        template_services.rename_template(template=template, title=body["title"])
+        template_services.rename_template(
+            template=template, title=body.get("title", template.title)
+        )
         return build_template_response(request, template)
 
     @extend_schema(responses={204: None})

@@ -10,7 +10,7 @@ from apps.exercises.choices import ExerciseSource
 from apps.exercises.models import Exercise
 from apps.media.models import MediaFile
 from apps.patients.events import emit_patient_updated
-from apps.patients.models import Invite, Patient
+from apps.patients.models import Patient
 from apps.realtime.events import disconnect_user
 from apps.workflows.media_cleanup.services import delete_unreferenced_media
 
@@ -28,9 +28,11 @@ def delete_account(*, user: User) -> None:
     for user_id in user_ids:
         disconnect_user(user_id)
 
-    _discard_unsent_invite_emails(patients)
-    end_clinic_membership(user=user)
-    user.exercises.update(owner=None, clinic=None, is_hidden=True, updated_at=timezone.now())
+    if user.is_therapist:
+        end_clinic_membership(user=user)
+        user.exercises.update(owner=None, clinic=None, is_hidden=True, updated_at=timezone.now())
+    else:
+        _discard_unsent_invite_emails(user.patient)
     User.objects.filter(id__in=user_ids).delete()
     media_keys |= _delete_unused_ownerless_exercises()
     delete_unreferenced_media(keys=media_keys)
@@ -43,11 +45,10 @@ def _get_media_keys(user_ids: set[UUID], patients: list[Patient]) -> set[UUID]:
     return {*uploads.values_list("id", flat=True), *attachments.values_list("id", flat=True)}
 
 
-def _discard_unsent_invite_emails(patients: list[Patient]) -> None:
+def _discard_unsent_invite_emails(patient: Patient) -> None:
     """An invite email names the patient but belongs to the therapist, so no cascade reaches it."""
-    invites = Invite.objects.filter(patient__in=patients)
-    for therapist_id, code in invites.values_list("patient__therapist", "code"):
-        QueuedEmail.objects.filter(owner=therapist_id, body__contains=code).delete()
+    for invite in patient.invites.all():
+        QueuedEmail.objects.filter(owner=patient.therapist_id, body__contains=invite.code).delete()
 
 
 def _delete_unused_ownerless_exercises() -> set[UUID]:
