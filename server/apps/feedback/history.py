@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from datetime import date
 from uuid import UUID
 
-from django.db.models import Q
+from django.db.models import Exists, OuterRef, Q
 
 from apps.feedback.adherence import Revision, Score
 from apps.feedback.models import DailyFeedback
@@ -13,10 +13,14 @@ from apps.programs.models import ProgramRevision
 
 
 def load_revisions(patient_ids: Sequence[UUID], since: date) -> defaultdict[UUID, list[Revision]]:
-    """Return each patient's revisions, oldest first, except of programs archived before `since`."""
+    """Return each patient's revisions, oldest first, except those that ended before `since`."""
+    successors = ProgramRevision.objects.filter(
+        program=OuterRef("program"), version=OuterRef("version") + 1
+    )
     rows = (
         ProgramRevision.objects.filter(
             Q(program__archived_on=None) | Q(program__archived_on__gte=since),
+            ~Exists(successors.filter(effective_on__lt=since)),
             patient__in=patient_ids,
         )
         .order_by("created_at", "program__archived_on", "version")

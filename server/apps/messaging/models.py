@@ -36,6 +36,7 @@ class Message(BaseModel):
     # The server's time, so that a thread's order is independent of device clocks.
     sent_at = models.DateTimeField(default=timezone.now)
     read_at = models.DateTimeField(null=True)
+    # Whether the recipient has been emailed about this message.
     is_notified = models.BooleanField(default=False)
 
     objects = MessageQuerySet.as_manager()

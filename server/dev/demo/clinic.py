@@ -1,4 +1,4 @@
-"""The demo clinic. All people, programs and messages are invented."""
+"""The demo clinic. Its people, programs and messages are invented and model-written."""
 
 from dev.demo.arabic_patients import AHMED, FATIMA, NOURA, YOUSEF
 from dev.demo.definitions import DemoTherapist

@@ -24,6 +24,7 @@ from dev.demo.program_loader import add_demo_item, assign_demo_program
 INVITE_TIME = time(8)
 PROGRAM_TIME = time(9)
 FEEDBACK_TIME = time(19)
+MAX_SKIPPED_COUNT = 3
 # Older feedback has been opened by the therapist.
 MAX_UNREVIEWED_DAYS_AGO = 1
 
@@ -90,7 +91,9 @@ def _choose_feedback(demo: DemoPatient, days_ago: int, random: Random) -> DemoFe
         days_ago=days_ago,
         pain=pain,
         difficulty=1 + pain // 2,
-        skipped_count=sum(random.random() > demo.completion_probability for _ in range(2)),
+        skipped_count=sum(
+            random.random() > demo.completion_probability for _ in range(MAX_SKIPPED_COUNT)
+        ),
     )
 
 

@@ -125,6 +125,12 @@ class AdherenceMachine(stateful.RuleBasedStateMachine):
         assert report.seven_day_adherence == self.reference.get_adherence(self.today, 7)
         assert report.period_adherence == self.reference.get_adherence(self.today, 30)
 
+    @stateful.invariant()
+    def compare_shortest_range_with_reference(self):
+        report = build_adherence_report(self.patient, 7)
+
+        assert report.period_adherence == self.reference.get_adherence(self.today, 7)
+
     def build_content(self, schedule, start_offset, duration):
         start_date = self.today + timedelta(days=start_offset)
         dosage = {"sets": 1, "reps": 1, "hold_sec": 0, "per_day": 1, "side": "none"}

@@ -124,6 +124,13 @@ def test_period_adherence_covers_the_range(program, get_report, time_machine, da
     assert get_report(days=day_count)["periodAdherence"] == expected
 
 
+def test_edit_before_the_range_stays_in_force(therapist_client, program, get_report, time_machine):
+    add_two_items(therapist_client, program)
+    time_machine.move_to(datetime(2027, 2, 1, 9, tzinfo=UTC))
+
+    assert list_day_values(get_report(days=7), "scheduledCount") == [6, 6, 6, 6, 6, 6, 6]
+
+
 def test_patient_without_a_program_has_no_adherence(get_report):
     assert get_report()["sevenDayAdherence"] is None
 

@@ -1,23 +1,23 @@
 """Filters, orders and counts summaries in memory, because review flags are computed values."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 
+from apps.accounts.models import User
 from apps.exercises.search.normalization import normalize_text
 from apps.patients.models import PatientStatus
 from apps.reports.patient_summaries.summaries import PatientSummary
 
-CURRENT_STATUSES = (PatientStatus.INVITED, PatientStatus.ACTIVE)
+CURRENT_STATUSES = {PatientStatus.INVITED, PatientStatus.ACTIVE}
 
 
 def select_summaries(
     summaries: Sequence[PatientSummary],
     *,
     search_query: str,
-    status: str | None,
+    statuses: Collection[str],
     needs_review: bool | None,
 ) -> list[PatientSummary]:
     """Return the matching summaries: those that need review first, each group by name."""
-    statuses = CURRENT_STATUSES if status is None else (status,)
     search_terms = normalize_text(search_query).split()
     matches = [
         summary
@@ -32,12 +32,13 @@ def select_summaries(
     )
 
 
-def count_summaries(summaries: Sequence[PatientSummary]) -> dict[str, int]:
+def count_patients(therapist: User, summaries: Sequence[PatientSummary]) -> dict[str, int]:
+    """`summaries` must cover all patients of `therapist` with one of `CURRENT_STATUSES`."""
     return {
         "all": sum(summary.status in CURRENT_STATUSES for summary in summaries),
         "to_review": sum(summary.needs_review for summary in summaries),
         "invited": sum(summary.status == PatientStatus.INVITED for summary in summaries),
-        "archived": sum(summary.status == PatientStatus.ARCHIVED for summary in summaries),
+        "archived": therapist.patients.filter(status=PatientStatus.ARCHIVED).count(),
     }
 
 

@@ -1,6 +1,6 @@
-"""Summarizes all of a therapist's patients with a constant number of queries."""
+"""Summarizes a therapist's patients with a constant number of queries."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
@@ -58,10 +58,11 @@ class PatientSummary:
         return self.status != PatientStatus.ARCHIVED and any(flags)
 
 
-def build_patient_summaries(therapist: User) -> list[PatientSummary]:
+def build_patient_summaries(therapist: User, statuses: Collection[str]) -> list[PatientSummary]:
     feedback_dates = DailyFeedback.objects.filter(patient=OuterRef("pk")).values("date")
-    patients = list(
-        therapist.patients.select_related("user")
+    patients = (
+        therapist.patients.filter(status__in=statuses)
+        .select_related("user")
         .only("name", "status", "joined_on", "therapist", "user__time_zone")
         .annotate(last_feedback_date=Subquery(feedback_dates.order_by("-date")[:1]))
     )
@@ -70,7 +71,7 @@ def build_patient_summaries(therapist: User) -> list[PatientSummary]:
 
     # An unsaved profile holds the default thresholds.
     profile = therapist.get_profile() or TherapistProfile()
-    histories = _load_histories(patients)
+    histories = _load_histories(list(patients))
     active_programs = _load_active_programs(therapist)
     high_pains = _load_high_pains(therapist, profile.pain_threshold)
     unread_counts = _load_unread_counts(therapist)
@@ -82,9 +83,9 @@ def build_patient_summaries(therapist: User) -> list[PatientSummary]:
         program = active_programs.get(patient.id)
         missed_day_count = 0
         if program is not None and today <= (program.end_date or date.max):
-            missed_day_count = adherence.count_missed_days(
-                history, today, patient.last_feedback_date
-            )
+            # django-stubs loses the annotations of a custom queryset class.
+            last_feedback_date = patient.last_feedback_date  # type: ignore[attr-defined]
+            missed_day_count = adherence.count_missed_days(history, today, last_feedback_date)
         summaries.append(
             PatientSummary(
                 id=patient.id,

@@ -6,7 +6,11 @@ from rest_framework.views import APIView
 from apps.accounts.authentication import get_request_user
 from apps.accounts.permissions import IsTherapist
 from apps.common.pagination import OffsetPagination
-from apps.reports.patient_summaries.selection import count_summaries, select_summaries
+from apps.reports.patient_summaries.selection import (
+    CURRENT_STATUSES,
+    count_patients,
+    select_summaries,
+)
 from apps.reports.patient_summaries.serializers import (
     PatientSummaryPageSerializer,
     PatientSummaryQuerySerializer,
@@ -30,18 +34,22 @@ class PatientSummaryListView(APIView):
         """List the therapist's patients: those to review first, each group by name."""
         query = PatientSummaryQuerySerializer(data=request.query_params)
         query.is_valid(raise_exception=True)
+        status = query.validated_data.get("status")
+        statuses = {status} if status else CURRENT_STATUSES
 
-        summaries = build_patient_summaries(get_request_user(request))
+        therapist = get_request_user(request)
+        # Archived patients accumulate without bound, so they are summarized only on request.
+        summaries = build_patient_summaries(therapist, statuses | CURRENT_STATUSES)
         matches = select_summaries(
             summaries,
             search_query=query.validated_data.get("q", ""),
-            status=query.validated_data.get("status"),
+            statuses=statuses,
             needs_review=query.validated_data.get("needs_review"),
         )
         paginator = OffsetPagination()
-        page = {
+        page: dict[str, object] = {
             "results": paginator.paginate_queryset(matches, request),
             "next": paginator.get_next_link(),
-            "counts": count_summaries(summaries),
+            "counts": count_patients(therapist, summaries),
         }
         return Response(PatientSummaryPageSerializer(page).data)
