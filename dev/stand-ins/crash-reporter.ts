@@ -1,0 +1,5 @@
+import type { CrashReporter } from "@/device/crash-reporter";
+
+const crashReporter: CrashReporter = { recordError: console.error };
+
+export { crashReporter };

@@ -1,0 +1,5 @@
+import type { Printer } from "@/device/printer";
+
+const printer: Printer = {};
+
+export { printer };

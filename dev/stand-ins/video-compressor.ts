@@ -1,0 +1,5 @@
+import type { VideoCompressor } from "@/device/video-compressor";
+
+const videoCompressor: VideoCompressor = {};
+
+export { videoCompressor };

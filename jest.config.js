@@ -1,0 +1,48 @@
+const ES_MODULE_PACKAGES = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify",
+  "@gorhom",
+  "victory-native",
+  "d3-",
+  "internmap",
+];
+
+function createProject(platform, testMatch) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/src"],
+    testMatch,
+    resolver: "react-native-worklets/jest/resolver.js",
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^@test/(.*)$": "<rootDir>/test/$1",
+    },
+    setupFiles: [
+      "react-native-gesture-handler/jestSetup.js",
+      "@shopify/react-native-skia/jestSetup.js",
+      "<rootDir>/test/native-mocks.ts",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
+    transform: { "\\.mjs$": transform["\\.[jt]sx?$"] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULE_PACKAGES.join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    createProject("ios", ["**/*.test.ts?(x)"]),
+    // Only screens, components and device services can differ by platform.
+    createProject("android", ["**/*.test.tsx", "**/device/**/*.test.ts"]),
+  ],
+};

@@ -1,0 +1,27 @@
+/** Every React Query key. A key that is a prefix of others invalidates them all. */
+const queryKeys = {
+  me: ["me"],
+  clinic: ["clinic"],
+  deletionSummary: ["deletion-summary"],
+
+  patientSummaries: ["patient-summaries"],
+  patient: (patientId: string) => ["patient", patientId] as const,
+  adherence: (patientId: string) => ["adherence", patientId] as const,
+  feedback: (patientId: string) => ["feedback", patientId] as const,
+
+  allPrograms: ["programs"],
+  programs: (patientId: string) => ["programs", patientId] as const,
+  revisions: (patientId: string, programId: string) =>
+    ["programs", patientId, programId, "revisions"] as const,
+  templates: ["templates"],
+  recentDosages: ["recent-dosages"],
+
+  exercises: ["exercises"],
+  favoriteExercises: ["favorite-exercises"],
+
+  messages: (patientId: string) => ["messages", patientId] as const,
+  threads: ["threads"],
+  unreadCount: ["unread-count"],
+} as const;
+
+export { queryKeys };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function DraftBar(): null {
+  return null;
+}
+
+export { DraftBar };

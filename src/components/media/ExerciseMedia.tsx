@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ExerciseMedia(_props: { exercise: object; isPaused?: boolean }): null {
+  return null;
+}
+
+export { ExerciseMedia };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function MessageThread(_props: { patientId: string; isReadOnly?: boolean }): null {
+  return null;
+}
+
+export { MessageThread };

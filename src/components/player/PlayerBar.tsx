@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function PlayerBar(): null {
+  return null;
+}
+
+export { PlayerBar };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function PatientPrograms(_props: { patientId: string }): null {
+  return null;
+}
+
+export { PatientPrograms };

@@ -1,0 +1,13 @@
+import { createContext, use } from "react";
+
+import type { Account } from "./account-data";
+
+const AccountContext = createContext<Account | null>(null);
+
+function useAccount(): Account {
+  const account = use(AccountContext);
+  if (!account) throw new Error("useAccount was called outside AccountContext");
+  return account;
+}
+
+export { AccountContext, useAccount };

@@ -1,0 +1,6 @@
+declare module "*.sql" {
+  const statements: string;
+  export default statements;
+}
+
+declare module "intl-pluralrules";

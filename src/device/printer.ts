@@ -1,0 +1,6 @@
+type Printer = object;
+
+const printer: Printer = {};
+
+export type { Printer };
+export { printer };

@@ -1,0 +1,6 @@
+type VideoCompressor = object;
+
+const videoCompressor: VideoCompressor = {};
+
+export type { VideoCompressor };
+export { videoCompressor };

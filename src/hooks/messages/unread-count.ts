@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function useUnreadCount(): number {
+  return 0;
+}
+
+export { useUnreadCount };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function useReminderSync(): void {
+  
+}
+
+export { useReminderSync };

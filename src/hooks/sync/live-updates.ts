@@ -1,0 +1,59 @@
+import {
+  useQueryClient,
+  type QueryClient,
+  type QueryKey,
+} from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { useConnectionStatus } from "@/api/connection";
+import { queryKeys } from "@/api/query-keys";
+import { openSocket, type EventName } from "@/api/socket";
+import { useIsForeground } from "@/hooks/app/foreground";
+
+import { EVENT_KEYS } from "./event-keys";
+
+/** Refetches the queries under `queryKey` with requests that start after this call. */
+async function refreshQueries(
+  queryClient: QueryClient,
+  queryKey: QueryKey
+): Promise<void> {
+  // React Query joins a first load instead of restarting it, and that response may predate the change.
+  const loadingQueries = queryClient.getQueryCache().findAll({
+    queryKey,
+    fetchStatus: "fetching",
+    predicate: ({ state }) => state.data === undefined,
+  });
+  await queryClient.invalidateQueries({ queryKey });
+  await queryClient.invalidateQueries({
+    predicate: (query) => loadingQueries.includes(query),
+  });
+}
+
+/** Holds a socket while the app is online and in the foreground, and refetches on its events. */
+function useLiveUpdates(): void {
+  const queryClient = useQueryClient();
+  const isForeground = useIsForeground();
+  const isOnline = useConnectionStatus() === "online";
+
+  useEffect(() => {
+    if (!isForeground || !isOnline) return;
+
+    const { socket, close } = openSocket();
+    for (const eventName of Object.keys(EVENT_KEYS) as EventName[]) {
+      socket.on(eventName, ({ patientId }: { patientId: string }) => {
+        for (const queryKey of EVENT_KEYS[eventName](patientId))
+          void refreshQueries(queryClient, queryKey);
+      });
+    }
+    // Events that were sent while no socket was open are gone.
+    socket.on("connect", () => void refreshQueries(queryClient, []));
+    // This request tells a lost connection from revoked tokens or ended access.
+    socket.on(
+      "disconnect",
+      () => void refreshQueries(queryClient, queryKeys.me)
+    );
+    return close;
+  }, [isForeground, isOnline, queryClient]);
+}
+
+export { useLiveUpdates };

@@ -1,0 +1,4 @@
+// PLACEHOLDER
+function useOutboxDelivery(): void {}
+
+export { useOutboxDelivery };

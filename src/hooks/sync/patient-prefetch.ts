@@ -1,0 +1,4 @@
+// PLACEHOLDER
+function usePatientPrefetch(): void {}
+
+export { usePatientPrefetch };

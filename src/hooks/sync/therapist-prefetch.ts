@@ -1,0 +1,4 @@
+// PLACEHOLDER
+function useTherapistPrefetch(): void {}
+
+export { useTherapistPrefetch };

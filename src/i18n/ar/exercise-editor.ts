@@ -1,0 +1,3 @@
+const exerciseEditor = {};
+
+export { exerciseEditor };

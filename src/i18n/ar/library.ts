@@ -1,0 +1,3 @@
+const library = {};
+
+export { library };

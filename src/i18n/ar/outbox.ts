@@ -1,0 +1,3 @@
+const outbox = {};
+
+export { outbox };

@@ -1,0 +1,3 @@
+const patients = {};
+
+export { patients };

@@ -1,0 +1,3 @@
+const pdf = {};
+
+export { pdf };

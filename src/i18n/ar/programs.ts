@@ -1,0 +1,3 @@
+const programs = {};
+
+export { programs };

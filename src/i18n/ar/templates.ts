@@ -1,0 +1,3 @@
+const templates = {};
+
+export { templates };

@@ -1,0 +1,3 @@
+const builder = {};
+
+export { builder };

@@ -1,0 +1,3 @@
+const clinic = {};
+
+export { clinic };

@@ -1,0 +1,3 @@
+const player = {};
+
+export { player };

@@ -1,0 +1,3 @@
+const progress = {};
+
+export { progress };

@@ -1,0 +1,3 @@
+const reminders = {};
+
+export { reminders };

@@ -1,0 +1,7 @@
+import type { StackParams } from "./routes";
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackParams {}
+  }
+}

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function JoinScreen(): null {
+  return null;
+}
+
+export { JoinScreen };

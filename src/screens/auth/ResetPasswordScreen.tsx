@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ResetPasswordScreen(): null {
+  return null;
+}
+
+export { ResetPasswordScreen };

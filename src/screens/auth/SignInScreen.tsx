@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function SignInScreen(): null {
+  return null;
+}
+
+export { SignInScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function SignUpScreen(): null {
+  return null;
+}
+
+export { SignUpScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function WelcomeScreen(): null {
+  return null;
+}
+
+export { WelcomeScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ChangeEmailScreen(): null {
+  return null;
+}
+
+export { ChangeEmailScreen };

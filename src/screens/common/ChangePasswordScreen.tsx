@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ChangePasswordScreen(): null {
+  return null;
+}
+
+export { ChangePasswordScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function DeleteAccountScreen(): null {
+  return null;
+}
+
+export { DeleteAccountScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function EditProfileScreen(): null {
+  return null;
+}
+
+export { EditProfileScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ProgramPdfScreen(): null {
+  return null;
+}
+
+export { ProgramPdfScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function SettingsScreen(): null {
+  return null;
+}
+
+export { SettingsScreen };

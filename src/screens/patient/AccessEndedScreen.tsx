@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function AccessEndedScreen(): null {
+  return null;
+}
+
+export { AccessEndedScreen };

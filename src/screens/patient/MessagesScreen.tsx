@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function MessagesScreen(): null {
+  return null;
+}
+
+export { MessagesScreen };

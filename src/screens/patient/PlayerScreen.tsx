@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function PlayerScreen(): null {
+  return null;
+}
+
+export { PlayerScreen };

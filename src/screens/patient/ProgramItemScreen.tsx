@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ProgramItemScreen(): null {
+  return null;
+}
+
+export { ProgramItemScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ProgramScreen(): null {
+  return null;
+}
+
+export { ProgramScreen };

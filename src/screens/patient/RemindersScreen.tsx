@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function RemindersScreen(): null {
+  return null;
+}
+
+export { RemindersScreen };

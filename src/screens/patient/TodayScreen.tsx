@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function TodayScreen(): null {
+  return null;
+}
+
+export { TodayScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ClinicScreen(): null {
+  return null;
+}
+
+export { ClinicScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function EditPatientScreen(): null {
+  return null;
+}
+
+export { EditPatientScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ExerciseDetailScreen(): null {
+  return null;
+}
+
+export { ExerciseDetailScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ExerciseEditorScreen(): null {
+  return null;
+}
+
+export { ExerciseEditorScreen };

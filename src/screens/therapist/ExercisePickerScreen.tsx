@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ExercisePickerScreen(): null {
+  return null;
+}
+
+export { ExercisePickerScreen };

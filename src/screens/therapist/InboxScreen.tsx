@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function InboxScreen(): null {
+  return null;
+}
+
+export { InboxScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function InvitePatientScreen(): null {
+  return null;
+}
+
+export { InvitePatientScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function LibraryScreen(): null {
+  return null;
+}
+
+export { LibraryScreen };

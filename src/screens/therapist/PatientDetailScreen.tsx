@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function PatientDetailScreen(): null {
+  return null;
+}
+
+export { PatientDetailScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function PatientsScreen(): null {
+  return null;
+}
+
+export { PatientsScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ProfileSetupScreen(): null {
+  return null;
+}
+
+export { ProfileSetupScreen };

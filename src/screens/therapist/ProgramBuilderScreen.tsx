@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ProgramBuilderScreen(): null {
+  return null;
+}
+
+export { ProgramBuilderScreen };

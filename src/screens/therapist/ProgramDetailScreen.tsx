@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ProgramDetailScreen(): null {
+  return null;
+}
+
+export { ProgramDetailScreen };

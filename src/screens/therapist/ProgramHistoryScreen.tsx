@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ProgramHistoryScreen(): null {
+  return null;
+}
+
+export { ProgramHistoryScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ProgressPdfScreen(): null {
+  return null;
+}
+
+export { ProgressPdfScreen };

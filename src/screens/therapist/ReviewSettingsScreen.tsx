@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function ReviewSettingsScreen(): null {
+  return null;
+}
+
+export { ReviewSettingsScreen };

@@ -1,0 +1,6 @@
+// PLACEHOLDER
+function TemplatesScreen(): null {
+  return null;
+}
+
+export { TemplatesScreen };

@@ -1,0 +1,10 @@
+const BASE_DELAY_MS = 1000;
+const MAX_DELAY_MS = 30_000;
+
+/** Returns an exponential delay with jitter, so that clients do not all retry at once. */
+function getBackoffMs(failureCount: number): number {
+  const delayMs = Math.min(BASE_DELAY_MS * 2 ** failureCount, MAX_DELAY_MS);
+  return delayMs * (0.5 + Math.random() / 2);
+}
+
+export { getBackoffMs };

@@ -1,0 +1,5 @@
+function createCrashReporter() {
+  return { recordError: jest.fn() };
+}
+
+export { createCrashReporter };

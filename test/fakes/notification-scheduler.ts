@@ -1,0 +1,5 @@
+function createNotificationScheduler() {
+  return { cancelAll: jest.fn(async () => {}) };
+}
+
+export { createNotificationScheduler };

@@ -1,0 +1,5 @@
+function createPrinter() {
+  return {};
+}
+
+export { createPrinter };

@@ -1,0 +1,5 @@
+function createVideoCompressor() {
+  return {};
+}
+
+export { createVideoCompressor };

@@ -1,0 +1,32 @@
+import { cleanup, configure } from "@testing-library/react-native";
+import { AppState } from "react-native";
+import { setUpTests } from "react-native-reanimated";
+
+import { setHasNetwork } from "@/api/connection";
+import { authActions } from "@/context/auth-store";
+import { resolveConfirmation } from "@/context/dialog-store";
+import { dismissToast } from "@/context/toast-store";
+import { setDevice } from "@/device/services";
+import { i18n } from "@/i18n";
+
+import { createFakeDevice } from "./fakes/device";
+import { resetMockServer } from "./mock-server";
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+
+beforeEach(async () => {
+  AppState.currentState = "active";
+  setDevice(createFakeDevice());
+  setHasNetwork(true);
+  resetMockServer();
+  await i18n.changeLanguage("en");
+});
+
+afterEach(async () => {
+  cleanup();
+  dismissToast();
+  resolveConfirmation(false);
+  await authActions.signOut("deleted");
+  jest.useRealTimers();
+});
