@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { createApp } from "@/App";
 import { useDirection, useLanguage } from "@/i18n/language";
 
+import { crashReporter } from "./stand-ins/crash-reporter";
 import { databaseDriver } from "./stand-ins/database-driver";
 import { DatePicker } from "./stand-ins/DatePicker";
 import { fileStorage } from "./stand-ins/file-storage";
 import { mediaPicker } from "./stand-ins/media-picker";
 import { notificationScheduler } from "./stand-ins/notification-scheduler";
 import { printer } from "./stand-ins/printer";
-import { crashReporter } from "./stand-ins/crash-reporter";
 import { secureStorage } from "./stand-ins/secure-storage";
 import { sharing } from "./stand-ins/sharing";
 import { videoCompressor } from "./stand-ins/video-compressor";
