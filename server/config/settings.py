@@ -203,9 +203,11 @@ LOGGING = {
     },
     "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "redacting"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
-    # Replaces uvicorn's own handlers, which print query strings and exception messages.
     "loggers": {
-        "uvicorn": {"handlers": ["console"], "propagate": False},
+        # The access log already has the 4xx responses.
+        "django.request": {"level": "ERROR"},
+        # These replace uvicorn's own handlers, which print query strings and exception messages.
+        "uvicorn.error": {"handlers": ["console"], "propagate": False},
         "uvicorn.access": {"handlers": ["console"], "propagate": False},
     },
 }

@@ -48,10 +48,13 @@ def test_production_settings_require_secret_key():
     assert "Set the SECRET_KEY environment variable" in result.stderr
 
 
-def test_prepare_database_creates_database_with_exercises(missing_database_url, redis_process):
+def test_prepare_database_creates_database_with_exercises(
+    missing_database_url, redis_process, media_root
+):
     run_command(
         "prepare_database",
         DATABASE_URL=missing_database_url,
+        MEDIA_ROOT=str(media_root),
         REDIS_URL=f"redis://{redis_process.address}",
     ).check_returncode()
 

@@ -16,9 +16,17 @@ def sign_up_therapist(*, email: str, password: str, **preferences: str) -> Token
     return issue_tokens(user)
 
 
+def get_account_key(lookup: dict[str, str]) -> str:
+    """Return one attempt-limit key for an account's email and username, also if it is unknown."""
+    user = User.objects.filter(**lookup).first()
+    return str(user.id if user else lookup)
+
+
+@transaction.atomic
 def sign_in_user(*, lookup: dict[str, str], password: str) -> TokenPair:
     """Start a session for the user whose email or username is in `lookup`."""
-    user = User.objects.filter(**lookup).first()
+    # The lock makes a concurrent password change wait, and then revoke this session too.
+    user = User.objects.select_for_update(no_key=True).filter(**lookup).first()
     if user is None:
         # Hash anyway, so that the response time does not reveal whether the account exists.
         make_password(password)

@@ -15,7 +15,7 @@ from apps.accounts.serializers import (
     SignUpSerializer,
     TokenPairSerializer,
 )
-from apps.accounts.services import sign_in_user, sign_up_therapist
+from apps.accounts.services import get_account_key, sign_in_user, sign_up_therapist
 from apps.accounts.tokens import refresh_tokens
 from apps.common.views import PublicAPIView, validate_body
 
@@ -32,11 +32,10 @@ class SignInView(PublicAPIView):
     @extend_schema(request=SignInSerializer, responses=TokenPairSerializer)
     def post(self, request: Request) -> Response:
         """Errors: 401 `invalid_credentials`, 429 `too_many_attempts`."""
-        body = validate_body(SignInSerializer, request)
-        identifier_field = "email" if "email" in body else "username"
-        identifier = body[identifier_field]
-        with limit_password_attempts(request, identifier):
-            tokens = sign_in_user(lookup={identifier_field: identifier}, password=body["password"])
+        lookup = validate_body(SignInSerializer, request)
+        password = lookup.pop("password")
+        with limit_password_attempts(request, get_account_key(lookup)):
+            tokens = sign_in_user(lookup=lookup, password=password)
         return Response(tokens)
 
 

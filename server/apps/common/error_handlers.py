@@ -2,10 +2,9 @@
 
 import logging
 from collections.abc import Iterator
-from typing import Any, cast
+from typing import Any
 
-from django.db import OperationalError, connections
-from django.db.backends.postgresql.base import DatabaseWrapper
+from django.db import OperationalError, connection
 from django.http import Http404, HttpRequest, JsonResponse
 from rest_framework.exceptions import APIException, ErrorDetail, NotFound, ValidationError
 from rest_framework.response import Response
@@ -37,9 +36,7 @@ def _replace_broken_connections() -> None:
 
     CONN_HEALTH_CHECKS backs off after each broken connection, and exceeds the pool's timeout.
     """
-    database = cast(DatabaseWrapper, connections["default"])
-    if database.pool is not None:
-        database.pool.check()
+    connection.pool.check()  # type: ignore[attr-defined] # missing from django-stubs
 
 
 def _build_error_body(exception: APIException) -> dict[str, object]:

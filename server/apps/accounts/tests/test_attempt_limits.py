@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from django.utils import timezone
 
+from apps.accounts.tests.factories import PASSWORD, PatientUserFactory
 from apps.accounts.tests.helpers import post_sign_in, repeat_post
 
 RESET_PATH = "/auth/password-reset/confirm"
@@ -37,6 +38,15 @@ def test_code_limit_per_address(api_client, failure_count, expected_status):
     repeat_post(api_client, RESET_PATH, RESET_BODY, count=failure_count)
 
     assert api_client.post(RESET_PATH, RESET_BODY).status_code == expected_status
+
+
+def test_email_and_username_share_one_limit(api_client):
+    PatientUserFactory(username="ABCD2345", email="sam@example.com")
+    fail_sign_ins(api_client, ["sam@example.com"] * 10)
+
+    response = api_client.post("/auth/signin", {"username": "ABCD2345", "password": PASSWORD})
+
+    assert response.status_code == 429
 
 
 def test_refusal_names_the_limit(api_client, therapist):
