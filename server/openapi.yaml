@@ -404,51 +404,7 @@ paths:
         schema:
           type: array
           items:
-            type: array
-            items:
-              enum:
-              - mat
-              - bed
-              - chair
-              - table
-              - wall
-              - doorway
-              - step
-              - towel
-              - pillow
-              - strap
-              - stick
-              - resistance_band
-              - dumbbell
-              - ankle_weight
-              - small_ball
-              - exercise_ball
-              - foam_roller
-              - balance_pad
-              - putty
-              - rubber_band
-              type: string
-            enum:
-            - ankle_weight
-            - balance_pad
-            - bed
-            - chair
-            - doorway
-            - dumbbell
-            - exercise_ball
-            - foam_roller
-            - mat
-            - pillow
-            - putty
-            - resistance_band
-            - rubber_band
-            - small_ball
-            - step
-            - stick
-            - strap
-            - table
-            - towel
-            - wall
+            type: string
         explode: true
         style: form
       - in: query

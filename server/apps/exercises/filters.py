@@ -1,5 +1,6 @@
 from django.db import models
 from django_filters import rest_framework as filters
+from drf_spectacular.utils import extend_schema_field
 
 from apps.accounts.authentication import get_request_user
 from apps.common.limits import MAX_SEARCH_QUERY_LENGTH
@@ -14,7 +15,8 @@ class SourceFilter(models.TextChoices):
     CLINIC = "clinic"
 
 
-class ExerciseFilterSet(filters.FilterSet):
+# django-filter has no type annotations.
+class ExerciseFilterSet(filters.FilterSet):  # type: ignore[misc]
     # Applied first. Otherwise a filter that excludes every match would trigger typo correction.
     q = filters.CharFilter(method="filter_query", max_length=MAX_SEARCH_QUERY_LENGTH)
     body_region = filters.MultipleChoiceFilter(choices=BodyRegion.choices, distinct=False)
@@ -25,6 +27,8 @@ class ExerciseFilterSet(filters.FilterSet):
     def filter_query(self, exercises: ExerciseQuerySet, name: str, query: str) -> ExerciseQuerySet:
         return search_exercises(exercises, query)
 
+    # The type of one value. The generator would otherwise take the array type of the column.
+    @extend_schema_field(str)
     def filter_equipment(
         self, exercises: ExerciseQuerySet, name: str, equipment: list[str]
     ) -> ExerciseQuerySet:

@@ -98,11 +98,20 @@ class Exercise(BaseModel):
         indexes = [
             models.Index(name="exercise_source_updated_at", fields=["source", "updated_at"]),
             GinIndex(name="exercise_media_keys", fields=["media_keys"]),
-            GinIndex(name="exercise_search_vector", fields=["search_vector"]),
+            # Custom rows are reached by owner or clinic. Indexing their text would make each
+            # search read the matches of all therapists.
+            GinIndex(
+                name="exercise_search_vector",
+                fields=["search_vector"],
+                condition=Q(source=ExerciseSource.BUILTIN),
+                fastupdate=False,
+            ),
             GinIndex(
                 name="exercise_name_trigrams",
                 fields=["normalized_name_en", "normalized_name_ar"],
                 opclasses=["gin_trgm_ops", "gin_trgm_ops"],
+                condition=Q(source=ExerciseSource.BUILTIN),
+                fastupdate=False,
             ),
         ]
 

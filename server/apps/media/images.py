@@ -1,7 +1,7 @@
 from io import BytesIO
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import Image, ImageOps, UnidentifiedImageError
 
 from apps.common.limits import MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS
 from apps.media.errors import InvalidFileError
@@ -25,12 +25,12 @@ def decode_image(file: IO[bytes], byte_count: int) -> Image.Image:
             _validate_byte_count(byte_count)
             validate_pixel_count(image.width * image.height)
             return _copy_pixels(image)
-    except Image.UnidentifiedImageError:
+    except (InvalidFileError, UnidentifiedImageError):
         raise
     except Image.DecompressionBombError as error:
         raise _build_pixel_count_error() from error
-    # Pillow reports a broken PNG chunk as `SyntaxError`, and a broken AVIF as `RuntimeError`.
-    except (OSError, RuntimeError, SyntaxError, ValueError) as error:
+    # Pillow's parsers share no error class: they raise OSError, SyntaxError, IndexError and more.
+    except Exception as error:
         raise InvalidFileError("The image cannot be decoded.", code="file_corrupt") from error
 
 

@@ -7,7 +7,7 @@ from uuid import UUID
 
 from django.core.files import File
 from django.core.files.storage import default_storage
-from django.db import transaction
+from django.db import connection, transaction
 
 from apps.accounts.models import User
 from apps.media.models import MediaFile, MediaFileQuerySet
@@ -19,6 +19,9 @@ _decoder_pool = ThreadPoolExecutor(max_workers=1, thread_name_prefix="media-deco
 
 
 def create_media_file(*, owner: User, upload: IO[bytes]) -> MediaFile:
+    if not connection.in_atomic_block:
+        # Returns the connection to the pool, which uploads waiting for the decoder would exhaust.
+        connection.close()
     with TemporaryDirectory() as directory:
         renditions = _decoder_pool.submit(build_renditions, upload, Path(directory)).result()
         # The row comes first, so that the cleanup job finds the files of an interrupted save.

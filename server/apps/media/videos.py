@@ -38,7 +38,8 @@ def convert_video(
                 _extract_still(video, START_STILL_POSITION),
                 _extract_still(video, END_STILL_POSITION),
             )
-    except av.FFmpegError as error:
+    # IndexError: the video track has no packets. ValueError: its rotation matrix is singular.
+    except (av.FFmpegError, IndexError, ValueError) as error:
         raise _build_corrupt_video_error() from error
 
 
@@ -70,7 +71,7 @@ def _validate_duration(video: InputContainer) -> None:
 
 
 def _get_duration_seconds(video: InputContainer) -> float:
-    return (video.duration or 0) / av.time_base
+    return float((video.duration or 0) / av.time_base)
 
 
 def _remux_video(source: InputContainer, output_path: Path) -> None:
@@ -89,7 +90,9 @@ def _remux_video(source: InputContainer, output_path: Path) -> None:
             if isinstance(output_stream, av.AudioStream) and _needs_encoding(packet.stream):
                 for frame in packet.decode():
                     output.mux(output_stream.encode(frame))
-            # `demux` ends each stream with an empty packet.
+                # `demux` ends each stream with an empty packet.
+                if not packet.size:
+                    output.mux(output_stream.encode(None))
             elif packet.size:
                 packet.stream = output_stream
                 output.mux(packet)

@@ -200,7 +200,10 @@ class Migration(migrations.Migration):
         migrations.AddIndex(
             model_name="exercise",
             index=django.contrib.postgres.indexes.GinIndex(
-                fields=["search_vector"], name="exercise_search_vector"
+                fields=["search_vector"],
+                name="exercise_search_vector",
+                condition=models.Q(("source", "builtin")),
+                fastupdate=False,
             ),
         ),
         migrations.AddIndex(
@@ -208,6 +211,8 @@ class Migration(migrations.Migration):
             index=django.contrib.postgres.indexes.GinIndex(
                 fields=["normalized_name_en", "normalized_name_ar"],
                 name="exercise_name_trigrams",
+                condition=models.Q(("source", "builtin")),
+                fastupdate=False,
                 opclasses=["gin_trgm_ops", "gin_trgm_ops"],
             ),
         ),

@@ -2,8 +2,9 @@
 
 from itertools import combinations
 
-from django.contrib.postgres.search import SearchQuery, TrigramSimilarity
-from django.db.models import BooleanField, ExpressionWrapper, OrderBy, Q
+from django.contrib.postgres.search import SearchQuery
+from django.db.models import Q
+from django.db.models.expressions import RawSQL
 
 from apps.exercises.models import ExerciseQuerySet
 from apps.exercises.search.document import Weight
@@ -36,58 +37,56 @@ def search_exercises(library: ExerciseQuerySet, query: str) -> ExerciseQuerySet:
         return library.none()
 
     terms = [{word} for word in words]
-    matches = library.filter(_match_all_terms(terms))
+    matches = library.filter(_match_tsquery(_join_all(terms)))
     if matches.exists():
-        return matches.order_by(*_build_ordering(text, terms))
+        return _rank_matches(matches, text, terms)
 
     terms = correct_words(words, Vocabulary(library))
-    matches = library.filter(_match_all_terms(terms))
+    matches = library.filter(_match_tsquery(_join_all(terms)))
     if matches.exists():
-        return matches.order_by(*_build_ordering(text, terms))
+        return _rank_matches(matches, text, terms)
 
     condition = Q(normalized_name_en__trigram_word_similar=text)
     condition |= Q(normalized_name_ar__trigram_word_similar=text)
     if len(terms) >= MIN_PARTIAL_MATCH_WORD_COUNT:
-        condition |= _match_all_terms_but_one(terms)
-    return library.filter(condition).order_by(*_build_ordering(text, terms))
-
-
-def _build_ordering(text: str, terms: list[Term]) -> list[OrderBy | str]:
-    conditions = [
-        Q(normalized_name_en=text) | Q(normalized_name_ar=text),
-        Q(phrase_keys__contains=[build_phrase_key(text.split())]),
-        Q(normalized_name_en__startswith=text) | Q(normalized_name_ar__startswith=text),
-        _match_within_phrase(terms, Weight.BODY_REGION),
-        _match_within_phrase(terms, Weight.NAME),
-        _match_within_phrase(terms, Weight.NAME + Weight.ALIAS),
-    ]
-    if len(terms) > 1:
-        # A body region and a movement, such as "lower back stretch".
-        conditions.append(_match_all_terms_but_one(terms, Weight.BODY_REGION))
-    name_field = "normalized_name_en" if text.isascii() else "normalized_name_ar"
-    return [
-        *(ExpressionWrapper(condition, BooleanField()).desc() for condition in conditions),
-        TrigramSimilarity(name_field, text).desc(),
-        "normalized_name_en",
-        "id",
-    ]
-
-
-def _match_all_terms(terms: list[Term]) -> Q:
-    return _match_tsquery(" & ".join(map(_format_term, terms)))
-
-
-def _match_all_terms_but_one(terms: list[Term], weights: str = "") -> Q:
-    subsets = combinations([_format_term(term, weights) for term in terms], len(terms) - 1)
-    return _match_tsquery(" | ".join(" & ".join(subset) for subset in subsets))
-
-
-def _match_within_phrase(terms: list[Term], weights: str) -> Q:
-    return _match_tsquery(" <0> ".join(_format_term(term, weights) for term in terms))
+        condition |= _match_tsquery(_join_all_but_one(terms))
+    return _rank_matches(library.filter(condition), text, terms)
 
 
 def _match_tsquery(tsquery: str) -> Q:
     return Q(search_vector=SearchQuery(tsquery, config="simple", search_type="raw"))
+
+
+def _rank_matches(matches: ExerciseQuerySet, text: str, terms: list[Term]) -> ExerciseQuerySet:
+    name_column = "normalized_name_en" if text.isascii() else "normalized_name_ar"
+    vector_match = "search_vector @@ to_tsquery('simple', %s)"
+    # SQL with one parameter each, most significant first. As ORM expressions, these take longer
+    # to compile than the whole query takes to run.
+    criteria = [
+        ("%s IN (normalized_name_en, normalized_name_ar)", text),
+        ("%s = ANY(phrase_keys)", build_phrase_key(text.split())),
+        (f"starts_with({name_column}, %s)", text),
+        (vector_match, _join_within_phrase(terms, Weight.BODY_REGION)),
+        (vector_match, _join_within_phrase(terms, Weight.NAME)),
+        (vector_match, _join_within_phrase(terms, Weight.NAME + Weight.ALIAS)),
+        (vector_match, _join_all_but_one(terms, Weight.BODY_REGION)),
+        (f"similarity({name_column}, %s)", text),
+    ]
+    rank = RawSQL(", ".join(sql for sql, _ in criteria), [parameter for _, parameter in criteria])
+    return matches.order_by(rank.desc(), "normalized_name_en", "id")
+
+
+def _join_all(terms: list[Term], weights: str = "") -> str:
+    return " & ".join(_format_term(term, weights) for term in terms)
+
+
+def _join_all_but_one(terms: list[Term], weights: str = "") -> str:
+    subsets = combinations(terms, max(1, len(terms) - 1))
+    return " | ".join(_join_all(list(subset), weights) for subset in subsets)
+
+
+def _join_within_phrase(terms: list[Term], weights: str) -> str:
+    return " <0> ".join(_format_term(term, weights) for term in terms)
 
 
 def _format_term(term: Term, weights: str = "") -> str:
