@@ -264,11 +264,11 @@
     ar: [ضغط الصدر بالمطاط, دفع الأستك لقدام, تشست برس, بنش بالثيراباند]
   steps:
     en:
-      - Fix a band firmly behind you at chest height and hold an end in each hand.
+      - Pass a band behind your back and under your arms, and hold an end in each hand.
       - Push your hands forward until your arms are straight.
       - Let your elbows bend again slowly.
     ar:
-      - ثبّت الشريط بإحكام خلفك بمستوى صدرك وأمسك طرفيه بيديك.
+      - مرّر الشريط خلف ظهرك وتحت ذراعيك وأمسك طرفيه بيديك.
       - ادفع يديك للأمام حتى تستقيم ذراعاك.
       - دع مرفقيك ينثنيان ببطء.
 

@@ -225,12 +225,12 @@
       ]
   steps:
     en:
-      - Lie face down with your forearms on the mat beside your chest.
+      - Lie face down with your forearms on the mat beside your head.
       - Prop yourself up on your forearms, keeping your hips down.
       - Let your back relax and hold.
       - Lower yourself slowly.
     ar:
-      - استلقِ على بطنك وساعداك على البساط بجانب صدرك.
+      - استلقِ على بطنك وساعداك على البساط بجانب رأسك.
       - ارفع صدرك مرتكزًا على ساعديك دون رفع حوضك.
       - أرخِ ظهرك واثبت.
       - انزل ببطء.

@@ -1,5 +1,8 @@
+import { EXERCISES as PLANKS } from "./planks";
 import { EXERCISES as QUADRUPED } from "./quadruped";
+import { EXERCISES as SUPINE } from "./supine";
+import { EXERCISES as UPRIGHT } from "./upright";
 
-const EXERCISES = [...QUADRUPED];
+const EXERCISES = [...PLANKS, ...QUADRUPED, ...SUPINE, ...UPRIGHT];
 
 export { EXERCISES };
