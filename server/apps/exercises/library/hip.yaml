@@ -3,15 +3,7 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        glute sets,
-        gluteal sets,
-        static glutes,
-        isometric gluteal contraction,
-        bottom squeeze,
-        butt squeeze,
-      ]
+    en: [glute sets, gluteal sets, static glutes, isometric gluteal contraction, bottom squeeze, butt squeeze]
     ar: [انقباض الألوية الثابت, شد المقعدة, عصر المؤخرة, قبض عضلات المقعدة]
   steps:
     en:
@@ -28,21 +20,8 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        supine hip abduction,
-        hip abduction slides,
-        lying hip abduction,
-        snow angel legs,
-        hip abd,
-      ]
-    ar:
-      [
-        تبعيد الورك مستلقيًا,
-        فتح الرجل على الجنب في السرير,
-        سحب الرجل لبره,
-        فتح الإجر لبرا,
-      ]
+    en: [supine hip abduction, hip abduction slides, lying hip abduction, snow angel legs, hip abd]
+    ar: [تبعيد الورك مستلقيًا, فتح الرجل على الجنب في السرير, سحب الرجل لبره, فتح الإجر لبرا]
   steps:
     en:
       - Lie on your back with your legs straight.
@@ -58,13 +37,7 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        supine hip rotation,
-        leg rolls,
-        hip IR ER,
-        hip internal and external rotation in lying,
-      ]
+    en: [supine hip rotation, leg rolls, hip IR ER, hip internal and external rotation in lying]
     ar: [دوران الورك مستلقيًا, لف الرجل لجوه ولبره, برم الإجر, تدوير مفصل الفخذ]
   steps:
     en:
@@ -81,21 +54,8 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        BKFO,
-        knee drop out,
-        hip twist,
-        crook lying hip external rotation,
-        hook-lying knee fallout,
-      ]
-    ar:
-      [
-        فتح الركبة للجنب,
-        تنزيل الركبة لبره,
-        ميل الركبة لبرا,
-        دوران الورك الخارجي مستلقيًا,
-      ]
+    en: [BKFO, knee drop out, hip twist, crook lying hip external rotation, hook-lying knee fallout]
+    ar: [فتح الركبة للجنب, تنزيل الركبة لبره, ميل الركبة لبرا, دوران الورك الخارجي مستلقيًا]
   steps:
     en:
       - Lie on your back with your knees bent and feet flat.
@@ -113,16 +73,7 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        bridging,
-        bridge,
-        hip lift,
-        pelvic lift,
-        bottom lift,
-        shoulder bridge,
-        double-leg bridge,
-      ]
+    en: [bridging, bridge, hip lift, pelvic lift, bottom lift, shoulder bridge, double-leg bridge]
     ar: [رفع الحوض, تمرين الكوبري, رفع الوسط, بريدج, رفع المقعدة]
   steps:
     en:
@@ -160,13 +111,7 @@
   position: supine
   equipment: [mat, resistance_band]
   aliases:
-    en:
-      [
-        banded glute bridge,
-        bridge with hip abduction,
-        Theraband bridge,
-        resisted bridge,
-      ]
+    en: [banded glute bridge, bridge with hip abduction, Theraband bridge, resisted bridge]
     ar: [كوبري بالأستك, رفع الحوض بالمطاط, جسر بالمغيطة]
   steps:
     en:
@@ -185,23 +130,8 @@
   position: supine
   equipment: [mat, small_ball]
   aliases:
-    en:
-      [
-        isometric hip adduction,
-        adductor squeeze,
-        groin squeeze,
-        pillow squeeze,
-        static adductors,
-        inner thigh squeeze,
-      ]
-    ar:
-      [
-        تقريب الورك الثابت,
-        عصر الكورة بين الركب,
-        كبس الطابة بين الركبتين,
-        تقوية الضامة,
-        ضغط المخدة بين الركب,
-      ]
+    en: [isometric hip adduction, adductor squeeze, groin squeeze, pillow squeeze, static adductors, inner thigh squeeze]
+    ar: [تقريب الورك الثابت, عصر الكورة بين الركب, كبس الطابة بين الركبتين, تقوية الضامة, ضغط المخدة بين الركب]
   steps:
     en:
       - Lie on your back with your knees bent and a soft ball between them.
@@ -213,21 +143,11 @@
       - اثبت، ثم استرخِ.
 
 - id: supine-band-hip-abduction
-  name:
-    {
-      en: Lying knee opening with band,
-      ar: فتح الركبتين بالشريط أثناء الاستلقاء,
-    }
+  name: { en: Lying knee opening with band, ar: فتح الركبتين بالشريط أثناء الاستلقاء }
   position: supine
   equipment: [mat, resistance_band]
   aliases:
-    en:
-      [
-        supine clamshell,
-        hook-lying hip abduction,
-        crook lying abduction with Theraband,
-        supine clam,
-      ]
+    en: [supine clamshell, hook-lying hip abduction, crook lying abduction with Theraband, supine clam]
     ar: [فتح الركب بالأستك وأنت نايم, تبعيد الوركين بالمطاط, فتح الركب بالمغيطة]
   steps:
     en:
@@ -244,15 +164,7 @@
   position: side_lying
   equipment: [mat, pillow]
   aliases:
-    en:
-      [
-        clam,
-        clams,
-        side-lying hip external rotation,
-        gluteus medius exercise,
-        glute med,
-        oyster,
-      ]
+    en: [clam, clams, side-lying hip external rotation, gluteus medius exercise, glute med, oyster]
     ar: [تمرين المحارة, فتح الركبة على الجنب, كلام شيل, تقوية الألوية الوسطى]
   steps:
     en:
@@ -271,13 +183,7 @@
   position: side_lying
   equipment: [mat, pillow, resistance_band]
   aliases:
-    en:
-      [
-        resisted clam,
-        banded clamshell,
-        Theraband clams,
-        resisted hip external rotation,
-      ]
+    en: [resisted clam, banded clamshell, Theraband clams, resisted hip external rotation]
     ar: [المحارة بالمطاط, فتح الركبة بالأستك على الجنب, الصدفة بالمغيطة]
   steps:
     en:
@@ -313,21 +219,8 @@
   position: side_lying
   equipment: [mat, pillow]
   aliases:
-    en:
-      [
-        side-lying hip abduction,
-        side leg raise,
-        lateral leg raise,
-        abduction SLR,
-        glute med lift,
-      ]
-    ar:
-      [
-        تبعيد الورك على الجنب,
-        رفع الرجل وأنت نايم على جنبك,
-        رفع الإجر عالجنب,
-        رفع الرجل وأنت منسدح,
-      ]
+    en: [side-lying hip abduction, side leg raise, lateral leg raise, abduction SLR, glute med lift]
+    ar: [تبعيد الورك على الجنب, رفع الرجل وأنت نايم على جنبك, رفع الإجر عالجنب, رفع الرجل وأنت منسدح]
   steps:
     en:
       - Lie on your side with your bottom knee bent and your top leg straight.
@@ -345,20 +238,8 @@
   position: side_lying
   equipment: [mat, pillow]
   aliases:
-    en:
-      [
-        side-lying hip adduction,
-        bottom leg lift,
-        adductor leg raise,
-        adduction SLR,
-      ]
-    ar:
-      [
-        تقريب الورك على الجنب,
-        تقوية العضلة الضامة,
-        رفع الرجل اللي تحت,
-        رفع الإجر التحتانية,
-      ]
+    en: [side-lying hip adduction, bottom leg lift, adductor leg raise, adduction SLR]
+    ar: [تقريب الورك على الجنب, تقوية العضلة الضامة, رفع الرجل اللي تحت, رفع الإجر التحتانية]
   steps:
     en:
       - Lie on your side with your bottom leg straight.
@@ -376,20 +257,8 @@
   position: prone
   equipment: [mat]
   aliases:
-    en:
-      [
-        prone hip extension,
-        prone straight leg raise,
-        prone SLR,
-        prone leg raise,
-      ]
-    ar:
-      [
-        بسط الورك على البطن,
-        رفع الرجل لورا وأنت نايم على بطنك,
-        رفع الإجر عالبطن,
-        مد الورك منبطحًا,
-      ]
+    en: [prone hip extension, prone straight leg raise, prone SLR, prone leg raise]
+    ar: [بسط الورك على البطن, رفع الرجل لورا وأنت نايم على بطنك, رفع الإجر عالبطن, مد الورك منبطحًا]
   steps:
     en:
       - Lie on your front with your forehead on your hands.
@@ -407,19 +276,8 @@
   position: prone
   equipment: [mat]
   aliases:
-    en:
-      [
-        prone hip extension with knee bent,
-        prone glute lift,
-        gluteus maximus lift,
-        prone heel to ceiling,
-      ]
-    ar:
-      [
-        بسط الورك مع ثني الركبة,
-        رفع الفخذ لورا والركبة متنية,
-        تقوية الألوية الكبرى,
-      ]
+    en: [prone hip extension with knee bent, prone glute lift, gluteus maximus lift, prone heel to ceiling]
+    ar: [بسط الورك مع ثني الركبة, رفع الفخذ لورا والركبة متنية, تقوية الألوية الكبرى]
   steps:
     en:
       - Lie on your front and bend one knee so your sole faces the ceiling.
@@ -435,14 +293,7 @@
   position: prone
   equipment: [mat]
   aliases:
-    en:
-      [
-        prone hip internal rotation,
-        prone hip external rotation,
-        prone hip IR ER,
-        prone windshield wipers,
-        prone windscreen wipers,
-      ]
+    en: [prone hip internal rotation, prone hip external rotation, prone hip IR ER, prone windshield wipers, prone windscreen wipers]
     ar: [دوران الورك منبطحًا, تمرين المساحات على البطن, برم الورك لجوا ولبرا]
   steps:
     en:
@@ -461,14 +312,7 @@
   position: quadruped
   equipment: [mat]
   aliases:
-    en:
-      [
-        quadruped rock back,
-        quadruped rocking,
-        four-point kneeling hip flexion,
-        heel sits,
-        backward rocking,
-      ]
+    en: [quadruped rock back, quadruped rocking, four-point kneeling hip flexion, heel sits, backward rocking]
     ar: [الرجوع لورا من وضع الحبو, التأرجح على أربع, ثني الورك على أربع]
   steps:
     en:
@@ -487,20 +331,8 @@
   position: quadruped
   equipment: [mat]
   aliases:
-    en:
-      [
-        quadruped hip extension,
-        glute kickback,
-        four-point kneeling hip extension,
-        all fours bent-knee lift,
-      ]
-    ar:
-      [
-        دونكي كيك,
-        الرفسة الخلفية,
-        رفع الرجل لورا من وضع الحبو,
-        بسط الورك على أربع,
-      ]
+    en: [quadruped hip extension, glute kickback, four-point kneeling hip extension, all fours bent-knee lift]
+    ar: [دونكي كيك, الرفسة الخلفية, رفع الرجل لورا من وضع الحبو, بسط الورك على أربع]
   steps:
     en:
       - Start on your hands and knees.
@@ -518,12 +350,7 @@
   position: quadruped
   equipment: [mat]
   aliases:
-    en:
-      [
-        quadruped hip abduction,
-        four-point kneeling side leg lift,
-        all fours knee out,
-      ]
+    en: [quadruped hip abduction, four-point kneeling side leg lift, all fours knee out]
     ar: [فاير هايدرنت, فتح الرجل للجنب من وضع الحبو, تبعيد الورك على أربع]
   steps:
     en:
@@ -543,8 +370,7 @@
   equipment: [chair]
   aliases:
     en: [seated hip flexion, hip marching, chair marching, sitting knee lifts]
-    ar:
-      [المشي على الكرسي, رفع الركبة وأنت قاعد, ثني الورك جالسًا, مارش على الكرسي]
+    ar: [المشي على الكرسي, رفع الركبة وأنت قاعد, ثني الورك جالسًا, مارش على الكرسي]
   steps:
     en:
       - Sit tall and hold the sides of the chair.
@@ -563,12 +389,7 @@
   equipment: [chair]
   aliases:
     en: [seated hip internal rotation, sitting hip IR, hip medial rotation]
-    ar:
-      [
-        الدوران الداخلي للورك جالسًا,
-        لف الفخذ لجوه وأنت قاعد,
-        برم الورك لجوا عالكرسي,
-      ]
+    ar: [الدوران الداخلي للورك جالسًا, لف الفخذ لجوه وأنت قاعد, برم الورك لجوا عالكرسي]
   steps:
     en:
       - Sit tall and lift one foot just off the floor.
@@ -585,12 +406,7 @@
   equipment: [chair]
   aliases:
     en: [seated hip external rotation, sitting hip ER, hip lateral rotation]
-    ar:
-      [
-        الدوران الخارجي للورك جالسًا,
-        لف الفخذ لبره وأنت قاعد,
-        برم الورك لبرا عالكرسي,
-      ]
+    ar: [الدوران الخارجي للورك جالسًا, لف الفخذ لبره وأنت قاعد, برم الورك لبرا عالكرسي]
   steps:
     en:
       - Sit tall and lift one foot just off the floor.
@@ -606,19 +422,8 @@
   position: sitting
   equipment: [chair, resistance_band]
   aliases:
-    en:
-      [
-        seated hip abduction,
-        seated clamshell,
-        sitting Theraband abduction,
-        seated band pull-apart for hips,
-      ]
-    ar:
-      [
-        فتح الركب بالأستك وأنت قاعد,
-        تبعيد الورك بالمطاط جالسًا,
-        فتح الركب بالمغيطة عالكرسي,
-      ]
+    en: [seated hip abduction, seated clamshell, sitting Theraband abduction, seated band pull-apart for hips]
+    ar: [فتح الركب بالأستك وأنت قاعد, تبعيد الورك بالمطاط جالسًا, فتح الركب بالمغيطة عالكرسي]
   steps:
     en:
       - Sit with a band around your thighs, just above your knees.
@@ -634,21 +439,8 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        standing side leg raise,
-        sideways leg lift,
-        Otago side hip strengthening,
-        hip abd,
-        side kick,
-      ]
-    ar:
-      [
-        تبعيد الورك واقفًا,
-        فتح الرجل للجنب وأنت واقف,
-        رفع الإجر عالجنب,
-        إبعاد الفخذ,
-      ]
+    en: [standing side leg raise, sideways leg lift, Otago side hip strengthening, hip abd, side kick]
+    ar: [تبعيد الورك واقفًا, فتح الرجل للجنب وأنت واقف, رفع الإجر عالجنب, إبعاد الفخذ]
   steps:
     en:
       - Stand tall beside a chair and hold its back.
@@ -686,8 +478,7 @@
   equipment: [chair]
   aliases:
     en: [standing hip flexion, standing knee raise, hip and knee bend, hip flex]
-    ar:
-      [ثني الورك واقفًا, رفع الركبة لقدام, رفع الركبة لفوق وأنت واقف, تني الفخذ]
+    ar: [ثني الورك واقفًا, رفع الركبة لقدام, رفع الركبة لفوق وأنت واقف, تني الفخذ]
   steps:
     en:
       - Stand tall beside a chair and hold its back.
@@ -703,13 +494,7 @@
   position: standing
   equipment: [chair, resistance_band]
   aliases:
-    en:
-      [
-        resisted hip abduction,
-        banded side leg raise,
-        Theraband hip abduction,
-        four-way hip,
-      ]
+    en: [resisted hip abduction, banded side leg raise, Theraband hip abduction, four-way hip]
     ar: [تبعيد الورك بالمقاومة, فتح الرجل للجنب بالأستك, فتح الإجر بالمغيطة]
   steps:
     en:
@@ -728,13 +513,7 @@
   position: standing
   equipment: [chair, resistance_band]
   aliases:
-    en:
-      [
-        resisted hip extension,
-        banded kickback,
-        Theraband hip extension,
-        four-way hip,
-      ]
+    en: [resisted hip extension, banded kickback, Theraband hip extension, four-way hip]
     ar: [بسط الورك بالمقاومة, ترجيع الرجل لورا بالأستك, رفع الإجر لورا بالمغيطة]
   steps:
     en:
@@ -753,13 +532,7 @@
   position: standing
   equipment: [chair, resistance_band]
   aliases:
-    en:
-      [
-        resisted hip flexion,
-        banded front kick,
-        standing SLR with Theraband,
-        four-way hip,
-      ]
+    en: [resisted hip flexion, banded front kick, standing SLR with Theraband, four-way hip]
     ar: [ثني الورك بالمقاومة, رفع الرجل لقدام بالأستك, رفع الإجر لقدام بالمغيطة]
   steps:
     en:
@@ -778,13 +551,7 @@
   position: standing
   equipment: [chair, resistance_band]
   aliases:
-    en:
-      [
-        resisted hip adduction,
-        standing adductor pull,
-        Theraband hip adduction,
-        four-way hip,
-      ]
+    en: [resisted hip adduction, standing adductor pull, Theraband hip adduction, four-way hip]
     ar: [تقريب الورك بالمقاومة, ضم الرجل لجوه بالأستك, تقوية الضامة بالمطاط]
   steps:
     en:
@@ -803,22 +570,8 @@
   position: standing
   equipment: [resistance_band]
   aliases:
-    en:
-      [
-        lateral band walk,
-        crab walk,
-        monster walk,
-        resisted side stepping,
-        banded sidestep,
-      ]
-    ar:
-      [
-        مشية السلطعون,
-        المشي بالجنب بالأستك,
-        مشية الكابوريا,
-        مشية القبقب,
-        خطوات جانبية بالمطاط,
-      ]
+    en: [lateral band walk, crab walk, monster walk, resisted side stepping, banded sidestep]
+    ar: [مشية السلطعون, المشي بالجنب بالأستك, مشية الكابوريا, مشية القبقب, خطوات جانبية بالمطاط]
   steps:
     en:
       - Stand with a band just above your knees.
@@ -836,14 +589,7 @@
   position: standing
   equipment: [step, wall]
   aliases:
-    en:
-      [
-        hip hike,
-        pelvic drop,
-        hip hitching,
-        pelvic lift on step,
-        Trendelenburg exercise,
-      ]
+    en: [hip hike, pelvic drop, hip hitching, pelvic lift on step, Trendelenburg exercise]
     ar: [إنزال الحوض ورفعه, رفع الحوض على السلمة, رفع الورك عالدرجة]
   steps:
     en:
@@ -860,15 +606,7 @@
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        single-leg RDL,
-        SLDL,
-        single-leg Romanian deadlift,
-        arabesque,
-        golfer's lift,
-        single-leg hip hinge,
-      ]
+    en: [single-leg RDL, SLDL, single-leg Romanian deadlift, arabesque, golfer's lift, single-leg hip hinge]
     ar: [ديدلفت برجل واحدة, الرفعة الرومانية على رجل وحدة, تمرين الميزان]
   steps:
     en:
@@ -887,21 +625,8 @@
   position: half_kneeling
   equipment: [mat]
   aliases:
-    en:
-      [
-        iliopsoas stretch,
-        psoas stretch,
-        half-kneeling lunge stretch,
-        low lunge,
-        front of hip stretch,
-      ]
-    ar:
-      [
-        إطالة العضلة الحرقفية القطنية,
-        إطالة قابضات الورك,
-        استرتش الحوض من قدام,
-        تمديد ثانيات الورك,
-      ]
+    en: [iliopsoas stretch, psoas stretch, half-kneeling lunge stretch, low lunge, front of hip stretch]
+    ar: [إطالة العضلة الحرقفية القطنية, إطالة قابضات الورك, استرتش الحوض من قدام, تمديد ثانيات الورك]
   steps:
     en:
       - Kneel on one knee with your other foot flat in front.
@@ -919,20 +644,8 @@
   position: supine
   equipment: [bed]
   aliases:
-    en:
-      [
-        Thomas stretch,
-        modified Thomas stretch,
-        supine hip flexor stretch,
-        leg dangle stretch,
-      ]
-    ar:
-      [
-        إطالة توماس,
-        تدلية الرجل من السرير,
-        تنزيل الإجر عن التخت,
-        دلدلة الرجل من السرير,
-      ]
+    en: [Thomas stretch, modified Thomas stretch, supine hip flexor stretch, leg dangle stretch]
+    ar: [إطالة توماس, تدلية الرجل من السرير, تنزيل الإجر عن التخت, دلدلة الرجل من السرير]
   steps:
     en:
       - Lie on your back with your buttocks at the end of a firm bed and both knees bent up.
@@ -950,14 +663,7 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        figure 4 stretch,
-        supine glute stretch,
-        FABER stretch,
-        reclined pigeon,
-        supine piriformis stretch,
-      ]
+    en: [figure 4 stretch, supine glute stretch, FABER stretch, reclined pigeon, supine piriformis stretch]
     ar: [إطالة رقم أربعة, إطالة الألوية, استرتش المقعدة, رجل على رجل وأنت نايم]
   steps:
     en:
@@ -976,15 +682,8 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        seated piriformis stretch,
-        seated figure 4,
-        chair pigeon,
-        sitting glute stretch,
-      ]
-    ar:
-      [إطالة الكمثرية على الكرسي, رجل على رجل وأنت قاعد, استرتش المقعدة عالكرسي]
+    en: [seated piriformis stretch, seated figure 4, chair pigeon, sitting glute stretch]
+    ar: [إطالة الكمثرية على الكرسي, رجل على رجل وأنت قاعد, استرتش المقعدة عالكرسي]
   steps:
     en:
       - Sit tall and rest one ankle on your other thigh.
@@ -1002,20 +701,8 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        piriformis stretch,
-        cross-body glute stretch,
-        buttock stretch,
-        knee across chest,
-      ]
-    ar:
-      [
-        إطالة العضلة الكمثرية,
-        شد الركبة للكتف التاني,
-        استرتش الكمثرية,
-        بيريفورمس,
-      ]
+    en: [piriformis stretch, cross-body glute stretch, buttock stretch, knee across chest]
+    ar: [إطالة العضلة الكمثرية, شد الركبة للكتف التاني, استرتش الكمثرية, بيريفورمس]
   steps:
     en:
       - Lie on your back and hold one knee with both hands.
@@ -1033,23 +720,17 @@
   position: sitting
   equipment: [mat]
   aliases:
-    en:
-      [
-        seated groin stretch,
-        short adductor stretch,
-        tailor stretch,
-        cobbler's pose,
-      ]
+    en: [seated groin stretch, short adductor stretch, tailor stretch, cobbler's pose]
     ar: [تمرين الفراشة, إطالة الضامة جالسًا, فتح الحوض, استرتش الفخذ من جوه]
   steps:
     en:
       - Sit on the floor with your knees bent and the soles of your feet together.
-      - Hold your shins and sit tall.
+      - Rest your hands on the floor behind you.
       - Let your knees lower out to the sides.
       - Hold, then bring them up.
     ar:
       - اجلس على الأرض واثنِ ركبتيك وألصق باطني قدميك.
-      - أمسك ساقيك واجلس منتصبًا.
+      - استند بيديك إلى الأرض خلفك.
       - دَع ركبتيك تنخفضان إلى الجانبين.
       - اثبت، ثم ارفعهما.
 
@@ -1058,20 +739,8 @@
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        standing adductor stretch,
-        standing groin stretch,
-        long adductor stretch,
-        side lunge stretch,
-      ]
-    ar:
-      [
-        إطالة العضلات المقربة,
-        إطالة الضامة واقفًا,
-        استرتش الضامة,
-        تمديد الفخذ من جوا,
-      ]
+    en: [standing adductor stretch, standing groin stretch, long adductor stretch, side lunge stretch]
+    ar: [إطالة العضلات المقربة, إطالة الضامة واقفًا, استرتش الضامة, تمديد الفخذ من جوا]
   steps:
     en:
       - Stand with your feet wide apart and your hands on your hips.
@@ -1089,21 +758,8 @@
   position: standing
   equipment: [wall]
   aliases:
-    en:
-      [
-        ITB stretch,
-        IT band stretch,
-        iliotibial band stretch,
-        TFL stretch,
-        tensor fasciae latae stretch,
-      ]
-    ar:
-      [
-        إطالة الشريط الحرقفي الظنبوبي,
-        إطالة السبيل الحرقفي,
-        استرتش الفخذ من بره,
-        تمديد جنب الفخذ,
-      ]
+    en: [ITB stretch, IT band stretch, iliotibial band stretch, TFL stretch, tensor fasciae latae stretch]
+    ar: [إطالة الشريط الحرقفي الظنبوبي, إطالة السبيل الحرقفي, استرتش الفخذ من بره, تمديد جنب الفخذ]
   steps:
     en:
       - Stand side-on to a wall with one hand on it.

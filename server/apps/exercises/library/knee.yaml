@@ -3,25 +3,8 @@
   position: long_sitting
   equipment: [mat, towel]
   aliases:
-    en:
-      [
-        quad sets,
-        static quads,
-        static quadriceps,
-        isometric quadriceps,
-        SQ,
-        QS,
-        knee push-downs,
-        towel press,
-      ]
-    ar:
-      [
-        انقباض الرباعية الثابت,
-        ضغط الفوطة تحت الركبة,
-        كبس البشكير بالركبة,
-        تقوية العضلة الرباعية,
-        تمرين الكواد,
-      ]
+    en: [quad sets, static quads, static quadriceps, isometric quadriceps, SQ, QS, knee push-downs, towel press]
+    ar: [انقباض الرباعية الثابت, ضغط الفوطة تحت الركبة, كبس البشكير بالركبة, تقوية العضلة الرباعية, تمرين الكواد]
   steps:
     en:
       - Sit with one leg straight and a small rolled towel under that knee.
@@ -37,21 +20,8 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        hamstring sets,
-        static hamstrings,
-        isometric hamstring contraction,
-        HS sets,
-        heel press,
-      ]
-    ar:
-      [
-        انقباض الخلفية الثابت,
-        غرز الكعب في السرير,
-        كبس الكعب بالتخت,
-        شد العضلة الخلفية,
-      ]
+    en: [hamstring sets, static hamstrings, isometric hamstring contraction, HS sets, heel press]
+    ar: [انقباض الخلفية الثابت, غرز الكعب في السرير, كبس الكعب بالتخت, شد العضلة الخلفية]
   steps:
     en:
       - Lie on your back with one knee slightly bent and your toes up.
@@ -67,23 +37,8 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        supine knee flexion,
-        knee bends in lying,
-        hip and knee flexion,
-        bed-supported knee bend,
-        knee AROM,
-      ]
-    ar:
-      [
-        انزلاق الكعب,
-        ثني الركبة مستلقيًا,
-        تني الركبة على السرير,
-        زحلقة الكعب,
-        طعج الركبة,
-        عطف الركبة,
-      ]
+    en: [supine knee flexion, knee bends in lying, hip and knee flexion, bed-supported knee bend, knee AROM]
+    ar: [انزلاق الكعب, ثني الركبة مستلقيًا, تني الركبة على السرير, زحلقة الكعب, طعج الركبة, عطف الركبة]
   steps:
     en:
       - Lie on your back with your legs straight.
@@ -101,21 +56,8 @@
   position: long_sitting
   equipment: [mat, strap]
   aliases:
-    en:
-      [
-        assisted heel slide,
-        active-assisted knee flexion,
-        AAROM knee flexion,
-        towel heel slide,
-        belt knee bend,
-      ]
-    ar:
-      [
-        ثني الركبة بمساعدة,
-        تني الركبة بالفوطة,
-        سحب الرجل بالقشاط,
-        سحب الركبة بالشرشف,
-      ]
+    en: [assisted heel slide, active-assisted knee flexion, AAROM knee flexion, towel heel slide, belt knee bend]
+    ar: [ثني الركبة بمساعدة, تني الركبة بالفوطة, سحب الرجل بالقشاط, سحب الركبة بالشرشف]
   steps:
     en:
       - Sit with your legs straight and a strap looped around one foot.
@@ -131,22 +73,8 @@
   position: supine
   equipment: [mat, foam_roller]
   aliases:
-    en:
-      [
-        short arc quads,
-        SAQ,
-        inner range quads,
-        IRQ,
-        quads over fulcrum,
-        VMO exercise,
-      ]
-    ar:
-      [
-        بسط الركبة قصير المدى,
-        فرد الركبة على مخدة,
-        فرد الركبة على الرول,
-        تقوية الرباعية,
-      ]
+    en: [short arc quads, SAQ, inner range quads, IRQ, quads over fulcrum, VMO exercise]
+    ar: [بسط الركبة قصير المدى, فرد الركبة على مخدة, فرد الركبة على الرول, تقوية الرباعية]
   steps:
     en:
       - Lie on your back with a foam roller or firm roll under one knee.
@@ -164,16 +92,8 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [SLR, straight leg lift, active straight leg raise, ASLR, lying leg raise]
-    ar:
-      [
-        رفع الرجل مفرودة,
-        رفع الرجل ممدودة,
-        رفع الإجر دغري,
-        رفع الرجل سيدة,
-        رفع الريل,
-      ]
+    en: [SLR, straight leg lift, active straight leg raise, ASLR, lying leg raise]
+    ar: [رفع الرجل مفرودة, رفع الرجل ممدودة, رفع الإجر دغري, رفع الرجل سيدة, رفع الريل]
   steps:
     en:
       - Lie on your back with one knee bent and the other leg straight.
@@ -191,14 +111,7 @@
   position: supine
   equipment: [mat, foam_roller]
   aliases:
-    en:
-      [
-        passive knee extension,
-        knee extension stretch,
-        heel hang,
-        knee bridging,
-        PKE,
-      ]
+    en: [passive knee extension, knee extension stretch, heel hang, knee bridging, PKE]
     ar: [بسط الركبة السلبي, مخدة تحت الكعب, فرد الركبة بالجاذبية, تجليس الركبة]
   steps:
     en:
@@ -215,13 +128,7 @@
   position: prone
   equipment: [bed]
   aliases:
-    en:
-      [
-        prone hang,
-        prone knee extension stretch,
-        prone leg hang,
-        gravity knee extension,
-      ]
+    en: [prone hang, prone knee extension stretch, prone leg hang, gravity knee extension]
     ar: [تعليق الركبة منبطحًا, فرد الركبة على طرف السرير, تدلية الإجر عن التخت]
   steps:
     en:
@@ -239,13 +146,7 @@
   equipment: [mat]
   aliases:
     en: [prone hamstring curl, prone knee flexion, PKB, lying leg curl]
-    ar:
-      [
-        ثني الركبة منبطحًا,
-        تني الركبة وأنت نايم على بطنك,
-        تقوية العضلة الخلفية,
-        طعج الركبة عالبطن,
-      ]
+    ar: [ثني الركبة منبطحًا, تني الركبة وأنت نايم على بطنك, تقوية العضلة الخلفية, طعج الركبة عالبطن]
   steps:
     en:
       - Lie on your front with your legs straight.
@@ -275,52 +176,13 @@
       - دَع إحدى قدميك تنزلق لأسفل لتنثني الركبة.
       - اثبت، ثم أعِدها لأعلى مستعينًا بالقدم الأخرى عند الحاجة.
 
-- id: patellar-mobilization
-  name: { en: Kneecap glide, ar: تحريك صابونة الركبة }
-  position: long_sitting
-  equipment: [mat]
-  aliases:
-    en:
-      [
-        patellar mobilisation,
-        patellar mobilization,
-        patella mobs,
-        patellar glides,
-        kneecap massage,
-      ]
-    ar: [تحريك الرضفة, تحريك الصابونة, تليين الصابونة, تحريك غطاء الركبة]
-  steps:
-    en:
-      - Sit with one leg straight and your thigh fully relaxed.
-      - Place your fingers on both sides of your kneecap.
-      - Gently slide the kneecap from side to side.
-      - Then slide it toward your hip and toward your foot.
-    ar:
-      - اجلس ومُدّ إحدى ساقيك وأرخِ فخذها تمامًا.
-      - ضع أصابعك على جانبي صابونة الركبة.
-      - حرّك الصابونة برفق من جانب إلى آخر.
-      - ثم حرّكها نحو الورك ونحو القدم.
-
 - id: seated-knee-extension
   name: { en: Seated knee extension, ar: فرد الركبة جلوسًا }
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        long arc quads,
-        LAQ,
-        knee straightening in sitting,
-        through range quads,
-        seated leg kicks,
-      ]
-    ar:
-      [
-        بسط الركبة جالسًا,
-        فرد الرجل وأنت قاعد,
-        مد الإجر عالكرسي,
-        مد الركبة على الكرسي,
-      ]
+    en: [long arc quads, LAQ, knee straightening in sitting, through range quads, seated leg kicks]
+    ar: [بسط الركبة جالسًا, فرد الرجل وأنت قاعد, مد الإجر عالكرسي, مد الركبة على الكرسي]
   steps:
     en:
       - Sit well back on a chair.
@@ -336,20 +198,8 @@
   position: sitting
   equipment: [chair, ankle_weight]
   aliases:
-    en:
-      [
-        Otago front knee strengthening,
-        weighted long arc quads,
-        resisted LAQ,
-        leg extension with cuff weight,
-      ]
-    ar:
-      [
-        بسط الركبة بالوزن,
-        فرد الرجل بكيس الرمل,
-        مد الركبة بالتقالة,
-        فرد الركبة بالأثقال,
-      ]
+    en: [Otago front knee strengthening, weighted long arc quads, resisted LAQ, leg extension with cuff weight]
+    ar: [بسط الركبة بالوزن, فرد الرجل بكيس الرمل, مد الركبة بالتقالة, فرد الركبة بالأثقال]
   steps:
     en:
       - Strap a weight around one ankle and sit well back on a chair.
@@ -365,8 +215,7 @@
   position: sitting
   equipment: [chair, resistance_band]
   aliases:
-    en:
-      [resisted knee extension, Theraband quads, banded leg extension, band LAQ]
+    en: [resisted knee extension, Theraband quads, banded leg extension, band LAQ]
     ar: [بسط الركبة بالمقاومة, فرد الركبة بالأستك, مد الركبة بالمغيطة]
   steps:
     en:
@@ -400,15 +249,8 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        knee flexion with overpressure,
-        sitting supported knee bend,
-        crossed-ankle knee bend,
-        AAROM seated knee flexion,
-      ]
-    ar:
-      [تني الركبة بالرجل التانية, دفش الإجر بالتانية, ثني الركبة بالرجل السليمة]
+    en: [knee flexion with overpressure, sitting supported knee bend, crossed-ankle knee bend, AAROM seated knee flexion]
+    ar: [تني الركبة بالرجل التانية, دفش الإجر بالتانية, ثني الركبة بالرجل السليمة]
   steps:
     en:
       - Sit on a chair and cross one ankle in front of the other.
@@ -426,13 +268,7 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        seated passive knee extension,
-        chair heel prop,
-        two-chair stretch,
-        stool knee extension stretch,
-      ]
+    en: [seated passive knee extension, chair heel prop, two-chair stretch, stool knee extension stretch]
     ar: [فرد الرجل بين كرسيين, بسط الركبة السلبي جالسًا, مد الإجر على كرسي تاني]
   steps:
     en:
@@ -449,14 +285,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        standing hamstring curl,
-        standing knee flexion,
-        Otago back knee strengthening,
-        heel to bottom,
-        butt kicks,
-      ]
+    en: [standing hamstring curl, standing knee flexion, Otago back knee strengthening, heel to bottom, butt kicks]
     ar: [تني الركبة لورا وأنت واقف, رفع الكعب لورا, تقوية الخلفية واقفًا]
   steps:
     en:
@@ -475,13 +304,7 @@
   position: sitting
   equipment: [chair, resistance_band]
   aliases:
-    en:
-      [
-        seated hamstring curl,
-        resisted knee flexion,
-        Theraband hamstrings,
-        banded leg curl,
-      ]
+    en: [seated hamstring curl, resisted knee flexion, Theraband hamstrings, banded leg curl]
     ar: [ثني الركبة بالمقاومة, تني الركبة بالأستك, تقوية الخلفية بالمغيطة]
   steps:
     en:
@@ -498,13 +321,7 @@
   position: standing
   equipment: [resistance_band]
   aliases:
-    en:
-      [
-        terminal knee extension,
-        TKE,
-        banded knee straightening,
-        closed chain knee extension,
-      ]
+    en: [terminal knee extension, TKE, banded knee straightening, closed chain knee extension]
     ar: [البسط النهائي للركبة, قفل الركبة بالأستك, ترجيع الركبة لورا بالمطاط]
   steps:
     en:
@@ -542,15 +359,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        half squat,
-        partial squat,
-        quarter squat,
-        shallow knee bends,
-        Otago knee bends,
-        counter squat,
-      ]
+    en: [half squat, partial squat, quarter squat, shallow knee bends, Otago knee bends, counter squat]
     ar: [نصف قرفصاء, نص سكوات, ميني سكوات, قرمزة خفيفة]
   steps:
     en:
@@ -607,14 +416,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        single-leg dip,
-        one-leg mini squat,
-        single knee bend,
-        SL squat,
-        small knee bend,
-      ]
+    en: [single-leg dip, one-leg mini squat, single knee bend, SL squat, small knee bend]
     ar: [سكوات برجل واحدة, سكوات على إجر وحدة, نزول على رجل وحدة]
   steps:
     en:
@@ -667,8 +469,7 @@
   position: standing
   equipment: [step]
   aliases:
-    en:
-      [forward step-down, eccentric step-down, heel taps off a step, step dips]
+    en: [forward step-down, eccentric step-down, heel taps off a step, step dips]
     ar: [نزول السلمة, نزلة الدرجة, ستيب داون, النزول من العتبة]
   steps:
     en:
@@ -744,19 +545,8 @@
   position: supine
   equipment: [mat, exercise_ball]
   aliases:
-    en:
-      [
-        Swiss ball hamstring curl,
-        stability ball leg curl,
-        gym ball knee flexion,
-        physio ball heel roll,
-      ]
-    ar:
-      [
-        سحب الكورة بالرجلين,
-        تمرين الخلفية على الطابة,
-        ثني الركبتين على الكرة السويسرية,
-      ]
+    en: [Swiss ball hamstring curl, stability ball leg curl, gym ball knee flexion, physio ball heel roll]
+    ar: [سحب الكورة بالرجلين, تمرين الخلفية على الطابة, ثني الركبتين على الكرة السويسرية]
   steps:
     en:
       - Lie on your back with your legs straight and your heels on a large ball.
@@ -772,20 +562,8 @@
   position: supine
   equipment: [mat, strap]
   aliases:
-    en:
-      [
-        supine hamstring stretch,
-        lying hamstring stretch,
-        towel hamstring stretch,
-        HS stretch,
-      ]
-    ar:
-      [
-        إطالة أوتار المأبض,
-        استرتش الخلفية بالفوطة,
-        تمديد العضلة الخلفية بالقشاط,
-        إطالة الهامسترنج,
-      ]
+    en: [supine hamstring stretch, lying hamstring stretch, towel hamstring stretch, HS stretch]
+    ar: [إطالة أوتار المأبض, استرتش الخلفية بالفوطة, تمديد العضلة الخلفية بالقشاط, إطالة الهامسترنج]
   steps:
     en:
       - Lie on your back with a strap around one foot and the other knee bent.
@@ -804,12 +582,7 @@
   equipment: [chair]
   aliases:
     en: [chair hamstring stretch, back of thigh stretch, sitting HS stretch]
-    ar:
-      [
-        استرتش الخلفية وأنت قاعد,
-        تمديد العضلة الخلفية عالكرسي,
-        إطالة المأبضية جالسًا,
-      ]
+    ar: [استرتش الخلفية وأنت قاعد, تمديد العضلة الخلفية عالكرسي, إطالة المأبضية جالسًا]
   steps:
     en:
       - Sit near the front of a chair with one leg straight and its heel on the floor.
@@ -827,14 +600,8 @@
   position: standing
   equipment: [step]
   aliases:
-    en:
-      [hamstring stretch on a step, foot-up hamstring stretch, stair HS stretch]
-    ar:
-      [
-        استرتش الخلفية على السلمة,
-        تمديد العضلة الخلفية عالدرج,
-        إطالة المأبضية واقفًا,
-      ]
+    en: [hamstring stretch on a step, foot-up hamstring stretch, stair HS stretch]
+    ar: [استرتش الخلفية على السلمة, تمديد العضلة الخلفية عالدرج, إطالة المأبضية واقفًا]
   steps:
     en:
       - Place one heel on a low step with your knee straight.
@@ -852,20 +619,8 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        standing quadriceps stretch,
-        quad stretch,
-        heel to buttock stretch,
-        flamingo stretch,
-      ]
-    ar:
-      [
-        إطالة العضلة الرباعية,
-        استرتش الأمامية,
-        تمديد الفخذ من قدام,
-        مسك الرجل من ورا,
-      ]
+    en: [standing quadriceps stretch, quad stretch, heel to buttock stretch, flamingo stretch]
+    ar: [إطالة العضلة الرباعية, استرتش الأمامية, تمديد الفخذ من قدام, مسك الرجل من ورا]
   steps:
     en:
       - Hold a chair with one hand.
@@ -883,19 +638,8 @@
   position: prone
   equipment: [mat, strap]
   aliases:
-    en:
-      [
-        prone quadriceps stretch with strap,
-        rectus femoris stretch,
-        Ely stretch,
-        assisted prone knee flexion,
-      ]
-    ar:
-      [
-        إطالة الرباعية بالحزام,
-        استرتش الأمامية وأنت نايم على بطنك,
-        إطالة المستقيمة الفخذية,
-      ]
+    en: [prone quadriceps stretch with strap, rectus femoris stretch, Ely stretch, assisted prone knee flexion]
+    ar: [إطالة الرباعية بالحزام, استرتش الأمامية وأنت نايم على بطنك, إطالة المستقيمة الفخذية]
   steps:
     en:
       - Lie on your front with a strap around one ankle and its end in your hand.

@@ -3,13 +3,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        Romberg stance,
-        narrow base standing,
-        narrow stance balance,
-        static standing balance,
-      ]
+    en: [Romberg stance, narrow base standing, narrow stance balance, static standing balance]
     ar: [وقفة رومبرغ, توازن والرجلين لازقين, الاتزان مع ضم الرجلين]
   steps:
     en:
@@ -47,13 +41,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        tandem stance,
-        sharpened Romberg,
-        Otago heel toe standing,
-        tandem balance,
-      ]
+    en: [tandem stance, sharpened Romberg, Otago heel toe standing, tandem balance]
     ar: [الوقوف الترادفي, وقفة كعب ومشط, توازن رجل قدام رجل, إجر قدام إجر]
   steps:
     en:
@@ -72,17 +60,8 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        single-leg stance,
-        SLS,
-        single-leg balance,
-        Otago one leg stand,
-        stork stand,
-        proprioception,
-      ]
-    ar:
-      [التوازن على رجل واحدة, الوقفة على إجر وحدة, الاتزان على رجل, وقفة اللقلق]
+    en: [single-leg stance, SLS, single-leg balance, Otago one leg stand, stork stand, proprioception]
+    ar: [التوازن على رجل واحدة, الوقفة على إجر وحدة, الاتزان على رجل, وقفة اللقلق]
   steps:
     en:
       - Stand beside a chair and hold its back.
@@ -100,15 +79,7 @@
   position: standing
   equipment: [balance_pad, wall]
   aliases:
-    en:
-      [
-        single-leg stance on foam,
-        cushion balance,
-        Airex balance,
-        unstable surface balance,
-        wobble cushion,
-        proprioception,
-      ]
+    en: [single-leg stance on foam, cushion balance, Airex balance, unstable surface balance, wobble cushion, proprioception]
     ar: [الوقوف على المخدة, الاتزان على السفنجة, توازن على سطح طري, الحس العميق]
   steps:
     en:
@@ -127,13 +98,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        lateral weight transfer,
-        standing weight shifts,
-        side sway,
-        weight bearing practice,
-      ]
+    en: [lateral weight transfer, standing weight shifts, side sway, weight bearing practice]
     ar: [تحميل الوزن على الرجلين, التمايل للجنبين, نقل التقل من رجل لرجل]
   steps:
     en:
@@ -150,13 +115,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        stride stance weight transfer,
-        anterior-posterior weight shift,
-        AP sway,
-        pre-gait rocking,
-      ]
+    en: [stride stance weight transfer, anterior-posterior weight shift, AP sway, pre-gait rocking]
     ar: [التحميل لقدام ولورا, نقل التقل قدام وورا, التحضير للمشي]
   steps:
     en:
@@ -173,13 +132,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        functional reach,
-        reaching balance,
-        limits of stability,
-        reach outside base of support,
-      ]
+    en: [functional reach, reaching balance, limits of stability, reach outside base of support]
     ar: [الوصول الوظيفي, مد الإيد لقدام وأنت واقف, توازن مع مد اليد]
   steps:
     en:
@@ -196,8 +149,7 @@
   position: standing
   equipment: []
   aliases:
-    en:
-      [star excursion, SEBT, Y balance, clock taps, clock reach, compass reach]
+    en: [star excursion, SEBT, Y balance, clock taps, clock reach, compass reach]
     ar: [تمرين النجمة, تمرين الساعة, توازن مع مد الرجل]
   steps:
     en:
@@ -216,13 +168,7 @@
   position: standing
   equipment: [step, wall]
   aliases:
-    en:
-      [
-        alternate toe taps on a step,
-        stair taps,
-        step touch,
-        foot placement drill,
-      ]
+    en: [alternate toe taps on a step, stair taps, step touch, foot placement drill]
     ar: [لمس السلمة بالرجل, دق الدرجة بالقدم, تبديل الرجلين على العتبة]
   steps:
     en:
@@ -260,15 +206,7 @@
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        squat jump,
-        jump squat,
-        countermovement jump,
-        CMJ,
-        plyometrics,
-        landing drill,
-      ]
+    en: [squat jump, jump squat, countermovement jump, CMJ, plyometrics, landing drill]
     ar: [قفزة القرفصاء, سكوات مع نط, النط في المكان, بليومتريك]
   steps:
     en:
@@ -285,14 +223,7 @@
   position: standing
   equipment: [wall]
   aliases:
-    en:
-      [
-        tandem walking,
-        tandem gait,
-        tightrope walk,
-        Otago heel toe walking,
-        line walking,
-      ]
+    en: [tandem walking, tandem gait, tightrope walk, Otago heel toe walking, line walking]
     ar: [المشي الترادفي, المشي على خط, مشية كعب ومشط, مشي رجل قدام رجل]
   steps:
     en:
@@ -398,15 +329,7 @@
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        gait training,
-        gait re-education,
-        heel-toe gait pattern,
-        walking practice,
-        daily walk,
-        ambulation,
-      ]
+    en: [gait training, gait re-education, heel-toe gait pattern, walking practice, daily walk, ambulation]
     ar: [تدريب المشي, تصحيح المشية, التمشية, المشي العادي]
   steps:
     en:
@@ -478,44 +401,25 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        supported sit to stand,
-        STS with arms,
-        chair transfer,
-        Otago sit to stand two hands,
-      ]
+    en: [supported sit to stand, STS with arms, chair transfer, Otago sit to stand two hands]
     ar: [القيام من الكرسي بالسند, القومة بالإيدين, النهوض مع الاستناد]
   steps:
     en:
-      - Sit near the front of a chair with your feet back and your hands on the seat.
+      - Sit near the front of a chair with your feet back and your hands on the armrests.
       - Lean forward and push with your hands and feet to stand.
-      - To sit, reach back for the chair and lower slowly.
+      - To sit, reach back for the armrests and lower slowly.
     ar:
-      - اجلس قرب حافة الكرسي وأرجِع قدميك وضع يديك على المقعد.
+      - اجلس قرب حافة الكرسي وأرجِع قدميك وضع يديك على مسندي الذراعين.
       - مِل إلى الأمام وادفع بيديك وقدميك لتقف.
-      - للجلوس، مُدّ يديك إلى الكرسي خلفك وانزل ببطء.
+      - للجلوس، مُدّ يديك إلى المسندين خلفك وانزل ببطء.
 
 - id: bed-roll
   name: { en: Rolling onto your side, ar: التقلب على الجنب }
   position: supine
-  equipment: [bed]
+  equipment: [bed, pillow]
   aliases:
-    en:
-      [
-        log roll,
-        rolling in bed,
-        supine to side lying,
-        bed mobility,
-        turning in bed,
-      ]
-    ar:
-      [
-        التقليب في السرير,
-        القلبة عالجنب بالتخت,
-        اللف على الجنب,
-        الدحرجة في الفراش,
-      ]
+    en: [log roll, rolling in bed, supine to side lying, bed mobility, turning in bed]
+    ar: [التقليب في السرير, القلبة عالجنب بالتخت, اللف على الجنب, الدحرجة في الفراش]
   steps:
     en:
       - Lie on your back in the middle of the bed with your knees bent.
@@ -531,24 +435,10 @@
 - id: lying-to-sitting
   name: { en: Lying to sitting, ar: الجلوس من الاستلقاء }
   position: side_lying
-  equipment: [bed]
+  equipment: [bed, pillow]
   aliases:
-    en:
-      [
-        getting out of bed,
-        side lying to sit,
-        supine to sit,
-        bed transfer,
-        lie to sit,
-        sit on edge of bed,
-      ]
-    ar:
-      [
-        القيام من السرير,
-        القومة من التخت,
-        النهوض من الفراش,
-        القعدة على طرف السرير,
-      ]
+    en: [getting out of bed, side lying to sit, supine to sit, bed transfer, lie to sit, sit on edge of bed]
+    ar: [القيام من السرير, القومة من التخت, النهوض من الفراش, القعدة على طرف السرير]
   steps:
     en:
       - Lie on your side near the edge of the bed with your knees bent.
@@ -566,14 +456,7 @@
   position: supine
   equipment: [bed]
   aliases:
-    en:
-      [
-        bridge and shift,
-        bed scooting,
-        bridge and scoot,
-        bed mobility,
-        shuffling across the bed,
-      ]
+    en: [bridge and shift, bed scooting, bridge and scoot, bed mobility, shuffling across the bed]
     ar: [الزحزحة في السرير, نقل الحوض عالتخت, التزحزح للجنب]
   steps:
     en:
@@ -590,14 +473,7 @@
   position: kneeling
   equipment: [chair, mat]
   aliases:
-    en:
-      [
-        floor transfer,
-        backward chaining,
-        floor recovery,
-        half kneel to stand,
-        floor rise,
-      ]
+    en: [floor transfer, backward chaining, floor recovery, half kneel to stand, floor rise]
     ar: [القيام من الأرض, القومة عن الأرض, القيام بعد الوقعة, القيام بعد الطيحة]
   steps:
     en:
@@ -616,20 +492,8 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        seated weight shift,
-        dynamic sitting balance,
-        lateral reach in sitting,
-        stroke trunk control,
-      ]
-    ar:
-      [
-        توازن الجلوس,
-        نقل الوزن وأنت قاعد,
-        مد الإيد عالجنب,
-        تحكم الجذع بعد الجلطة,
-      ]
+    en: [seated weight shift, dynamic sitting balance, lateral reach in sitting, stroke trunk control]
+    ar: [توازن الجلوس, نقل الوزن وأنت قاعد, مد الإيد عالجنب, تحكم الجذع بعد الجلطة]
   steps:
     en:
       - Sit tall with your feet flat and lift one arm out to the side.
@@ -647,13 +511,7 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        clasped hands forward reach,
-        Bobath reach,
-        seated forward weight shift,
-        stroke sitting balance,
-      ]
+    en: [clasped hands forward reach, Bobath reach, seated forward weight shift, stroke sitting balance]
     ar: [تمرين بوباث, مد الإيدين لقدام وأنت قاعد, توازن الجلوس بعد الجلطة]
   steps:
     en:
@@ -670,13 +528,7 @@
   position: sitting
   equipment: [bed]
   aliases:
-    en:
-      [
-        upper limb weight bearing,
-        UE weight bearing in sitting,
-        stroke arm prop,
-        side prop,
-      ]
+    en: [upper limb weight bearing, UE weight bearing in sitting, stroke arm prop, side prop]
     ar: [التحميل على الذراع, السند على الإيد, التحميل على اليد بعد الجلطة]
   steps:
     en:
@@ -691,17 +543,9 @@
 - id: brandt-daroff
   name: { en: Brandt-Daroff exercise, ar: تمرين براندت داروف }
   position: sitting
-  equipment: [bed]
+  equipment: [bed, pillow]
   aliases:
-    en:
-      [
-        Brandt Daroff,
-        BD exercise,
-        vestibular habituation,
-        BPPV exercise,
-        vertigo exercise,
-        sit to side lying,
-      ]
+    en: [Brandt Daroff, BD exercise, vestibular habituation, BPPV exercise, vertigo exercise, sit to side lying]
     ar: [تمرين الدوخة, تمرين الدوار, تمرين كريستالات الأذن, التعويد الدهليزي]
   steps:
     en:
@@ -722,13 +566,7 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        Cawthorne-Cooksey bending,
-        vestibular habituation bend,
-        motion sensitivity exercise,
-        diagonal bend and sit up,
-      ]
+    en: [Cawthorne-Cooksey bending, vestibular habituation bend, motion sensitivity exercise, diagonal bend and sit up]
     ar: [تمارين كوثورن كوكسي, التوطية والرفع للدوخة, تعويد الدوار بالانحناء]
   steps:
     en:
@@ -747,14 +585,7 @@
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        turning in place,
-        half turns,
-        step turns,
-        Otago walk and turn,
-        vestibular habituation turns,
-      ]
+    en: [turning in place, half turns, step turns, Otago walk and turn, vestibular habituation turns]
     ar: [اللف في المكان, البرم بالمحل, الاستدارة, اللفة حوالين نفسك]
   steps:
     en:
@@ -790,13 +621,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        figure 8 walking,
-        figure eight walk,
-        Otago walking and turning around,
-        slalom walk,
-      ]
+    en: [figure 8 walking, figure eight walk, Otago walking and turning around, slalom walk]
     ar: [المشي على شكل ثمانية, المشي المتعرج, اللف حوالين الكراسي]
   steps:
     en:
@@ -813,13 +638,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        protective stepping,
-        stepping strategy,
-        reactive step practice,
-        step back,
-      ]
+    en: [protective stepping, stepping strategy, reactive step practice, step back]
     ar: [خطوة لورا, فشخة لورا, خطوة استعادة التوازن]
   steps:
     en:

@@ -1,6 +1,17 @@
-import { EXERCISES as LYING } from "./lying";
+import { EXERCISES as LONG_SITTING } from "./long-sitting";
+import { EXERCISES as PRONE } from "./prone";
 import { EXERCISES as SEATED } from "./seated";
+import { EXERCISES as STANDING } from "./standing";
+import { EXERCISES as STEP } from "./step";
+import { EXERCISES as SUPINE } from "./supine";
 
-const EXERCISES = [...LYING, ...SEATED];
+const EXERCISES = [
+  ...LONG_SITTING,
+  ...PRONE,
+  ...SEATED,
+  ...STANDING,
+  ...STEP,
+  ...SUPINE,
+];
 
 export { EXERCISES };

@@ -1,5 +1,21 @@
+import { EXERCISES as BED } from "./bed";
+import { EXERCISES as DYNAMIC_BALANCE } from "./dynamic-balance";
+import { EXERCISES as OBSTACLES } from "./obstacles";
+import { EXERCISES as SEATED } from "./seated";
+import { EXERCISES as STATIC_BALANCE } from "./static-balance";
 import { EXERCISES as TRANSFERS } from "./transfers";
+import { EXERCISES as TURNING } from "./turning";
+import { EXERCISES as WALKING } from "./walking";
 
-const EXERCISES = [...TRANSFERS];
+const EXERCISES = [
+  ...BED,
+  ...DYNAMIC_BALANCE,
+  ...OBSTACLES,
+  ...SEATED,
+  ...STATIC_BALANCE,
+  ...TRANSFERS,
+  ...TURNING,
+  ...WALKING,
+];
 
 export { EXERCISES };
