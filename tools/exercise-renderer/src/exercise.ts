@@ -22,6 +22,7 @@ type Cue =
   | { type: "pelvicFloor"; action: "lift" | "release" }
   | { type: "breath"; phase: "in" | "out" }
   | { type: "gaze"; at: Point; endAt?: Point }
+  | { type: "trail"; landmark: Landmark }
   | { type: "hold" };
 
 type Timing = {

@@ -26,7 +26,7 @@ const HEX_COLORS = {
   wall: "#DDD5C8",
   green: "#3E9E7C",
   coral: "#D9735B",
-  towel: "#B9AFD6",
+  towel: "#A9C3D6",
   pillow: "#ECEBE7",
   foam: "#7FB0CC",
   metal: "#7C858C",

@@ -25,6 +25,7 @@ export type {
   Side,
 } from "../pose/types";
 export type { Prop } from "../props/types";
+export * from "./hand-placement";
 export * from "./holds";
 export * from "./postures";
 export * from "./scenery";

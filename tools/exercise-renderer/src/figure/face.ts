@@ -19,7 +19,7 @@ function isOnEyebrow(x: number, y: number): boolean {
 function getEyeColor(
   x: number,
   y: number,
-  { gazeLeft = 0, gazeUp = 0, eyeClosure = 0 }: FacePose
+  { gazeLeft = 0, gazeUp = 0, convergence = 0, eyeClosure = 0 }: FacePose
 ): Color | undefined {
   const arc = 1 - ((Math.abs(x) - 0.031) / 0.0142) ** 2;
   const height = y - 0.046;
@@ -28,7 +28,9 @@ function getEyeColor(
   if (arc > -0.12 && Math.abs(height - upperLid) < 0.0011) return COLORS.hair;
   if (height >= upperLid || height <= lowerLid) return undefined;
   const irisX =
-    Math.sign(x) * 0.0305 + clamp(gazeLeft, -45, 45) * IRIS_SHIFT_PER_DEGREE;
+    Math.sign(x) * 0.0305 +
+    clamp(gazeLeft - Math.sign(x) * convergence, -45, 45) *
+      IRIS_SHIFT_PER_DEGREE;
   const irisY = 0.0014 + clamp(gazeUp, -30, 30) * IRIS_SHIFT_PER_DEGREE * 0.75;
   return Math.hypot(x - irisX, height - irisY) < 0.0058 ?
       COLORS.hair

@@ -19,7 +19,8 @@ const FILE_NAMES = [
   HASH_FILE_NAME,
 ];
 const STILL_WIDTH = 960;
-const STILL_MESH_DENSITY = 1.4;
+/** Stills are drawn larger and reduced, which smooths their edges and refines their meshes. */
+const STILL_RENDER_WIDTH = 1440;
 const THUMBNAIL_WIDTH = 320;
 const WEBP_OPTIONS = { quality: 86, smartSubsample: true };
 
@@ -53,11 +54,17 @@ function isMediaCurrent(exercise: Exercise, mediaDirectory: string): boolean {
 async function writeFiles(stage: Stage, directory: string): Promise<void> {
   const [start, end] = await new FrameRenderer(
     stage,
-    STILL_WIDTH,
-    STILL_MESH_DENSITY
+    STILL_RENDER_WIDTH
   ).renderStills();
-  await start.webp(WEBP_OPTIONS).toFile(path.join(directory, "start.webp"));
-  await end.clone().webp(WEBP_OPTIONS).toFile(path.join(directory, "end.webp"));
+  await start
+    .resize(STILL_WIDTH)
+    .webp(WEBP_OPTIONS)
+    .toFile(path.join(directory, "start.webp"));
+  await end
+    .clone()
+    .resize(STILL_WIDTH)
+    .webp(WEBP_OPTIONS)
+    .toFile(path.join(directory, "end.webp"));
   await end
     .resize(THUMBNAIL_WIDTH)
     .webp(WEBP_OPTIONS)

@@ -13,7 +13,8 @@ import {
 } from "../geometry/vector";
 import { HEX_COLORS } from "../palette";
 import { getLandmarkCentre, resolvePoint } from "../pose/landmarks";
-import type { Figure } from "../pose/types";
+import type { Motion } from "../pose/motion";
+import type { Figure, Landmark } from "../pose/types";
 import type { Camera } from "../render/camera";
 import {
   VIEW_BOX,
@@ -24,6 +25,8 @@ import {
 } from "./svg";
 
 type CueContext = {
+  motion: Motion;
+  progress: number;
   figure: Figure;
   camera: Camera;
   effort: number;
@@ -151,6 +154,25 @@ function formatBreath(
     .join("");
 }
 
+/** The line that a landmark has drawn so far. */
+function formatTrail(
+  landmark: Landmark,
+  { motion, progress, camera }: CueContext
+): string {
+  const samples = [
+    ...createUnitSamples(49).filter((sample) => sample < progress),
+    progress,
+  ];
+  const points = samples.map((sample) =>
+    projectPoint(camera, getLandmarkCentre(motion(sample), landmark))
+  );
+  return formatWithHalo(
+    `polyline points="${formatPoints(points)}"`,
+    HEX_COLORS.amber,
+    5
+  );
+}
+
 /** A stopwatch in the top right corner. */
 const formatHold = (): string =>
   formatWithHalo(
@@ -194,15 +216,13 @@ function formatCue(cue: Cue, context: CueContext): string {
         effort > 0.5 ? (cue.endAt ?? cue.at) : cue.at
       );
       const eyes = getLandmarkCentre(figure, "eyes");
-      const line = [0.12, 0.9].map((t) =>
+      const line = [0.3, 0.92].map((t) =>
         projectPoint(camera, addScaled(eyes, subtract(target, eyes), t))
       );
-      return formatWithHalo(
-        `polyline points="${formatPoints(line)}" stroke-dasharray="0.1 11"`,
-        HEX_COLORS.air,
-        5
-      );
+      return `<polyline points="${formatPoints(line)}" stroke="${HEX_COLORS.air}" stroke-width="6" stroke-dasharray="0.1 13"/>`;
     }
+    case "trail":
+      return formatTrail(cue.landmark, context);
     case "hold":
       return setOpacity(effort ** 4, formatHold());
   }

@@ -12,6 +12,8 @@ function formatOverlay(stage: Stage, moment: Moment): string {
   const [start, end] = getStills(exercise);
   const travel = (moment.progress - start) / (end - start);
   const context = {
+    motion: stage.motion,
+    progress: moment.progress,
     figure: getFigure(stage.motion, moment),
     camera,
     effort: clamp(travel, 0, 1),

@@ -1,5 +1,6 @@
 // Finds the angles that an author left to the solver.
 import { clamp } from "../geometry/vector";
+import { isFieldActive } from "./keyframes";
 import { getLandmarkBottom } from "./landmarks";
 import { type LimbBlend, buildFigure } from "./skeleton";
 import type { Contact, Figure, Landmark, Pose } from "./types";
@@ -59,7 +60,12 @@ function extractConstraints(source: Pose): {
   ) as Pose<number>;
   for (const constraint of constraints)
     getAngles(pose, constraint)[constraint.field] = constraint.initial;
-  return { pose, constraints };
+  return {
+    pose,
+    constraints: constraints.filter(({ group, field }) =>
+      isFieldActive(source[group], field)
+    ),
+  };
 }
 
 /** Adjusts the constrained angles of `pose` in place, by Newton's method on one angle at a time. */

@@ -46,6 +46,13 @@ const getControlMode = (limb: LimbPose): string =>
     ...VECTOR_FIELDS.filter((field) => limb[field]),
   ].join();
 
+/** A limb's joint angles have no effect while it is driven by a position. */
+const isFieldActive = (group: object, field: string): boolean =>
+  !(
+    ANGLE_FIELDS.some((name) => name === field) &&
+    POSITION_FIELDS.some((name) => name in group)
+  );
+
 /** Vectors relative to a bone already suit both sides; world vectors are reflected in x = 0. */
 function mirrorLimb(limb: LimbPose = {}): LimbPose {
   if (limb.relativeTo) return limb;
@@ -115,4 +122,5 @@ export {
   applyKeyframe,
   extendPosture,
   getControlMode,
+  isFieldActive,
 };

@@ -95,6 +95,7 @@ type NeckPose<A = Angle> = {
 type FacePose = {
   gazeLeft?: number;
   gazeUp?: number;
+  convergence?: number;
   eyeClosure?: number;
   mouthOpening?: number;
   lipPursing?: number;

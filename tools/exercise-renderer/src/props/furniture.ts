@@ -115,9 +115,14 @@ function createChair({ hasArmrests = false }): Piece[] {
   ];
 }
 
-const createTable = ({ height = 0.72, width = 0.8, depth = 0.6 }): Piece[] => [
+const createTable = ({
+  height = 0.72,
+  width = 0.8,
+  depth = 0.6,
+  hasPaleTop = false,
+}): Piece[] => [
   createBoxPiece(
-    "wood",
+    hasPaleTop ? "mattress" : "wood",
     [0, height - 0.015, 0],
     [width / 2, 0.015, depth / 2],
     0.006

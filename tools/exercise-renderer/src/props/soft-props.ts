@@ -42,7 +42,7 @@ function createRoll(
   return { color: COLORS[color], mesh, collider: field, isSoft: true };
 }
 
-/** `wrinkle` is the height in metres of folds gathered in the half of the towel towards -z. */
+/** `wrinkle` is the height in metres of folds gathered in the half of the towel towards +z. */
 function createTowel({
   width = 0.3,
   height = 0.008,
@@ -57,8 +57,8 @@ function createTowel({
   if (wrinkle === 0) return [flatTowel];
   const sections = createUnitSamples(120).map((t): RibbonSection => {
     const fold =
-      smoothstep(0.35, 0.45, t) *
-      smoothstep(0.9, 0.5, t) *
+      smoothstep(0.56, 0.62, t) *
+      smoothstep(1.05, 0.6, t) *
       Math.sin(t * 34) ** 2;
     return {
       centre: [0, height / 2 + wrinkle * fold, (t - 0.5) * depth],

@@ -14,7 +14,13 @@ type RigidShape =
   | { type: "mat"; length?: number; width?: number }
   | { type: "bed"; length?: number; width?: number; height?: number }
   | { type: "chair"; hasArmrests?: boolean }
-  | { type: "table"; height?: number; width?: number; depth?: number }
+  | {
+      type: "table";
+      hasPaleTop?: boolean;
+      height?: number;
+      width?: number;
+      depth?: number;
+    }
   | { type: "wall"; width?: number; height?: number }
   | { type: "doorway"; width?: number }
   | { type: "post"; height?: number }

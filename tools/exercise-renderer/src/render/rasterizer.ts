@@ -13,6 +13,8 @@ type SurfaceBuffers = {
 };
 
 const EMPTY_DEPTH = -1000;
+/** Rows of a triangle wider than this are clipped to its edges instead of its bounding box. */
+const MAX_UNCLIPPED_SPAN = 16;
 
 function createSurfaceBuffers(
   width: number,
@@ -54,6 +56,19 @@ function projectVertices(
   return projected;
 }
 
+/** Returns the x at which the edge from a to b crosses row `y`, or `fallback` if it does not. */
+function getEdgeX(
+  ax: number,
+  ay: number,
+  bx: number,
+  by: number,
+  y: number,
+  fallback: number
+): number {
+  const t = (y - ay) / (by - ay);
+  return t >= 0 && t <= 1 ? ax + (bx - ax) * t : fallback;
+}
+
 function rasterizeMesh(
   { indices, normals: vertexNormals }: Mesh,
   projected: Float32Array,
@@ -80,7 +95,31 @@ function rasterizeMesh(
     if (top > bottom || Math.abs(area) < 1e-9) continue;
     const inverseArea = 1 / area;
     for (let y = top; y <= bottom; y++) {
-      for (let x = left; x <= right; x++) {
+      let spanLeft = left;
+      let spanRight = right;
+      if (right - left > MAX_UNCLIPPED_SPAN) {
+        spanLeft = Math.max(
+          left,
+          Math.floor(
+            Math.min(
+              getEdgeX(ax, ay, bx, by, y, right),
+              getEdgeX(bx, by, cx, cy, y, right),
+              getEdgeX(cx, cy, ax, ay, y, right)
+            )
+          ) | 0
+        );
+        spanRight = Math.min(
+          right,
+          Math.ceil(
+            Math.max(
+              getEdgeX(ax, ay, bx, by, y, left),
+              getEdgeX(bx, by, cx, cy, y, left),
+              getEdgeX(cx, cy, ax, ay, y, left)
+            )
+          ) | 0
+        );
+      }
+      for (let x = spanLeft; x <= spanRight; x++) {
         const v = ((x - ax) * (cy - ay) - (cx - ax) * (y - ay)) * inverseArea;
         const w = ((bx - ax) * (y - ay) - (x - ax) * (by - ay)) * inverseArea;
         const u = 1 - v - w;

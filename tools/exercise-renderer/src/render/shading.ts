@@ -1,9 +1,11 @@
 // Deferred illustration shading: soft tonal ramp, rim light, cast shadows and tinted contour lines.
 // Each output pixel averages 2x2 samples.
-import { clamp, smoothstep } from "../geometry/vector";
+import { toWorld } from "../geometry/frame";
+import { addScaled, clamp, scale, smoothstep } from "../geometry/vector";
 import { COLORS, type Color } from "../palette";
 import type { Part } from "../part";
 import type { Stage } from "../stage";
+import { ContourDetector } from "./contours";
 import { type SurfaceBuffers, rasterizeMeshes } from "./rasterizer";
 import { ContactShadow, LightShadow } from "./shadows";
 
@@ -15,28 +17,12 @@ type Material = {
   depthCueStrength: number;
 };
 
-const CONTOUR_DEPTH_GAP = 0.014;
-const CONTOUR_TAP_COUNT = 8;
 const CONTACT_SHADOW_STRENGTH = 0.4;
-
-function createContourOffsets(
-  lineWidth: number,
-  rowLength: number
-): Int32Array {
-  return Int32Array.from({ length: CONTOUR_TAP_COUNT }, (_, index) => {
-    const angle = (index * 2 * Math.PI) / CONTOUR_TAP_COUNT;
-    return (
-      Math.round(Math.sin(angle) * lineWidth) * rowLength +
-      Math.round(Math.cos(angle) * lineWidth)
-    );
-  });
-}
+const MAX_SMOOTH_DIFFERENCE = 0.006;
 
 class Shader {
   private readonly materials: Material[];
-  private readonly outlineGroups: Int16Array;
-  private readonly contourOffsets: Int32Array;
-  private readonly borderWidth: number;
+  private readonly contours: ContourDetector;
   private readonly floorShadow: ContactShadow;
   private readonly lightShadow: LightShadow;
   // Scratch values, reused for every sample.
@@ -80,56 +66,74 @@ class Shader {
         : 0.51,
       depthCueStrength: name === "trousers" ? 0.26 : 0,
     }));
-    this.outlineGroups = Int16Array.from(parts, ({ outlineGroup }, index) =>
-      outlineGroup ?
-        parts.findIndex((other) => other.outlineGroup === outlineGroup)
-      : index
+    this.contours = new ContourDetector(
+      parts,
+      buffers,
+      stage.camera.viewHeight
     );
-    const lineWidth = Math.max(
-      1,
-      (buffers.height / 540) * (stage.camera.viewHeight < 1 ? 1.35 : 1)
-    );
-    this.contourOffsets = createContourOffsets(lineWidth, buffers.width);
-    this.borderWidth = Math.ceil(lineWidth);
   }
 
   /** Writes the output row that covers sample rows `row` and `row + 1`. */
   shadeRow(row: number, output: Uint8ClampedArray): void {
-    const { width, partIndices } = this.buffers;
-    const { colorSum } = this;
+    const { width, height, partIndices } = this.buffers;
+    const { camera, floorCentre } = this.stage;
+    const { colorSum, floorShadow } = this;
+    const [red, green, blue] = COLORS.background;
+    const sampleSize = camera.viewHeight / height;
+    const rowStart = toWorld(camera, [
+      (-width / 2) * sampleSize,
+      (height / 2 - row) * sampleSize,
+      0,
+    ]);
+    const [floorX, , floorZ] = addScaled(
+      rowStart,
+      camera.z,
+      (floorCentre[1] - rowStart[1]) / camera.z[1]
+    );
+    const [stepX, , stepZ] = scale(camera.x, sampleSize);
     for (let column = 0; column < width; column += 2) {
       const sample = row * width + column;
-      colorSum[0] = colorSum[1] = colorSum[2] = 0;
-      const isBackground =
-        (partIndices[sample] &
-          partIndices[sample + 1] &
-          partIndices[sample + width] &
-          partIndices[sample + width + 1]) <
-        0;
-      if (isBackground) this.addBackground(column, row, 4);
-      else
-        for (let index = 0; index < 4; index++)
-          this.addSample(column + (index & 1), row + (index >> 1), index);
-      const offset = ((row * width) / 4 + column / 2) * 3;
+      // The sign bit of a part index is set where a sample shows the background.
+      const backgroundCount =
+        (partIndices[sample] >>> 31) +
+        (partIndices[sample + 1] >>> 31) +
+        (partIndices[sample + width] >>> 31) +
+        (partIndices[sample + width + 1] >>> 31);
+      const floorWeight =
+        backgroundCount *
+        (1 -
+          CONTACT_SHADOW_STRENGTH *
+            floorShadow.getOcclusion(
+              floorX + stepX * column,
+              floorZ + stepZ * column
+            ));
+      colorSum[0] = red * floorWeight;
+      colorSum[1] = green * floorWeight;
+      colorSum[2] = blue * floorWeight;
+      const sampleCount =
+        backgroundCount === 4 ? 4 : (
+          this.addSamples(column, row, backgroundCount === 0)
+        );
+      const offset = (((row * width) >> 2) + (column >> 1)) * 3;
       for (let channel = 0; channel < 3; channel++)
-        output[offset + channel] = (colorSum[channel] * 255) / 4;
+        output[offset + channel] = (colorSum[channel] * 255) / sampleCount;
     }
   }
 
-  private addBackground(column: number, row: number, weight: number): void {
-    const { origin, x: right, y: up, z: view, viewHeight } = this.stage.camera;
-    const { width, height } = this.buffers;
-    const x = ((column - width / 2) * viewHeight) / height;
-    const y = ((height / 2 - row) * viewHeight) / height;
-    const depth = (this.stage.floorCentre[1] - origin[1] - up[1] * y) / view[1];
-    const occlusion = this.floorShadow.getOcclusion(
-      origin[0] + right[0] * x + up[0] * y + view[0] * depth,
-      origin[2] + right[2] * x + up[2] * y + view[2] * depth
-    );
-    this.addColor(
-      COLORS.background,
-      weight * (1 - occlusion * CONTACT_SHADOW_STRENGTH)
-    );
+  /** Returns the number of samples in the sum: 2 where a covered pixel's diagonal samples agree, otherwise 4. */
+  private addSamples(column: number, row: number, isCovered: boolean): number {
+    const { colorSum } = this;
+    this.addSample(column, row, 0);
+    const firstRed = colorSum[0];
+    this.addSample(column + 1, row + 1, 2);
+    if (
+      isCovered &&
+      Math.abs(colorSum[0] - 2 * firstRed) < MAX_SMOOTH_DIFFERENCE
+    )
+      return 2;
+    this.addSample(column + 1, row, 1);
+    this.addSample(column, row + 1, 3);
+    return 4;
   }
 
   private addColor(color: Color, factor: number): void {
@@ -140,9 +144,9 @@ class Shader {
   private addSample(column: number, row: number, sampleIndex: number): void {
     const { width, height, depths, partIndices, normals } = this.buffers;
     const sample = row * width + column;
-    if (partIndices[sample] < 0) return this.addBackground(column, row, 1);
+    if (partIndices[sample] < 0) return;
 
-    const { point, normal, borderWidth } = this;
+    const { point, normal } = this;
     const { origin, x: right, y: up, z: view, viewHeight } = this.stage.camera;
     const x = ((column - width / 2) * viewHeight) / height;
     const y = ((height / 2 - row) * viewHeight) / height;
@@ -155,12 +159,7 @@ class Shader {
       normal[axis] = normals[sample * 3 + axis];
     }
     const material = this.materials[partIndices[sample]];
-    const isInterior =
-      column >= borderWidth &&
-      row >= borderWidth &&
-      column < width - borderWidth &&
-      row < height - borderWidth;
-    const contour = isInterior ? this.getContourCoverage(sample) : 0;
+    const contour = this.contours.getCoverage(column, row);
     const color =
       typeof material.color === "function" ?
         material.color(point)
@@ -220,33 +219,6 @@ class Shader {
           sheen) *
         factor;
     }
-  }
-
-  /** Returns coverage from 0 to 1: the sample occludes another part, or its own part across a depth gap. */
-  private getContourCoverage(sample: number): number {
-    const { depths, partIndices } = this.buffers;
-    const { outlineGroups, contourOffsets } = this;
-    const group = outlineGroups[partIndices[sample]];
-    const depth = depths[sample];
-    let count = 0;
-    for (let i = 0; i < CONTOUR_TAP_COUNT; i++) {
-      const neighbour = sample + contourOffsets[i];
-      const gap = depth - depths[neighbour];
-      if (partIndices[neighbour] < 0) count++;
-      else if (outlineGroups[partIndices[neighbour]] !== group)
-        count +=
-          gap > 0.004 ? 1
-          : gap > -0.004 ? 0.4
-          : 0;
-      else if (
-        gap > CONTOUR_DEPTH_GAP &&
-        gap >
-          CONTOUR_DEPTH_GAP +
-            2 * Math.abs(depths[sample - contourOffsets[i]] - depth)
-      )
-        count++;
-    }
-    return Math.min(1, count / 2);
   }
 }
 

@@ -1,5 +1,8 @@
+import { EXERCISES as MAT } from "./mat";
+import { EXERCISES as SEATED } from "./seated";
+import { EXERCISES as STANDING } from "./standing";
 import { EXERCISES as STRETCHES } from "./stretches";
 
-const EXERCISES = [...STRETCHES];
+const EXERCISES = [...MAT, ...SEATED, ...STANDING, ...STRETCHES];
 
 export { EXERCISES };

@@ -1,5 +1,7 @@
+import { EXERCISES as GAZE } from "./gaze";
+import { EXERCISES as HOLDS } from "./holds";
 import { EXERCISES as MOVEMENTS } from "./movements";
 
-const EXERCISES = [...MOVEMENTS];
+const EXERCISES = [...GAZE, ...HOLDS, ...MOVEMENTS];
 
 export { EXERCISES };

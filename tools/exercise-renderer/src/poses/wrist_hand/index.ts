@@ -1,5 +1,8 @@
+import { EXERCISES as FINGERS } from "./fingers";
+import { EXERCISES as STRETCHES } from "./stretches";
+import { EXERCISES as THUMB } from "./thumb";
 import { EXERCISES as WRIST } from "./wrist";
 
-const EXERCISES = [...WRIST];
+const EXERCISES = [...FINGERS, ...STRETCHES, ...THUMB, ...WRIST];
 
 export { EXERCISES };
