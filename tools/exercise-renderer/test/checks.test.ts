@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+
+import { createExercise } from "./fixtures";
 import {
   CHAIR,
   type Exercise,
@@ -10,7 +12,6 @@ import {
 } from "../src/authoring";
 import { validateStage } from "../src/checks/validate";
 import { createStage } from "../src/stage";
-import { createExercise } from "./fixtures";
 
 function getFailedChecks(overrides: Partial<Exercise>) {
   const violations = validateStage(createStage(createExercise(overrides)));

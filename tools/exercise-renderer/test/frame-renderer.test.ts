@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+
+import { createExercise } from "./fixtures";
 import { FrameRenderer } from "../src/render/frame-renderer";
 import { createStage } from "../src/stage";
-import { createExercise } from "./fixtures";
 
 async function renderPixel(column: number, row: number) {
   const renderer = new FrameRenderer(

@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+
+import { toCentimetres } from "./fixtures";
 import {
   STANDING,
   STANDING_PINNED,
@@ -9,7 +11,6 @@ import {
 } from "../src/authoring";
 import { getLandmarkBottom } from "../src/pose/landmarks";
 import { createMotion, mirrorFigure } from "../src/pose/motion";
-import { toCentimetres } from "./fixtures";
 
 test("a pinned foot stays in place halfway through a squat", () => {
   const motion = createMotion(STANDING_PINNED, [

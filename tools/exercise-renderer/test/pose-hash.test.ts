@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+
+import { createExercise } from "./fixtures";
 import { SEATED } from "../src/authoring";
 import { getPoseHash } from "../src/library/media";
-import { createExercise } from "./fixtures";
 
 test("a changed angle changes the hash", () => {
   const changed = createExercise({

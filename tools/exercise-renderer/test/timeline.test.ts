@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import test from "node:test";
+
+import { createExercise } from "./fixtures";
 import type { Timing } from "../src/authoring";
 import { createTimeline } from "../src/render/timeline";
-import { createExercise } from "./fixtures";
 
 const getProgressValues = (timing: Timing) =>
   createTimeline(createExercise({ timing })).map(({ progress }) => progress);

@@ -1,9 +1,9 @@
 // Base postures. Editing one changes the hash of every exercise that uses it.
+import { HAND_ON_THIGH } from "./holds";
 import { solveContact } from "../pose/contacts";
 import { FLAT_HAND, createGrip } from "../pose/hand-shape";
 import { extendPosture } from "../pose/keyframes";
 import type { LegPose, Side } from "../pose/types";
-import { HAND_ON_THIGH } from "./holds";
 
 /** The legs are driven by angles and the left sole is fixed. */
 const STANDING = extendPosture({

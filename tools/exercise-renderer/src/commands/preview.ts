@@ -2,7 +2,9 @@
 import { mkdir } from "node:fs/promises";
 import path from "node:path";
 import { parseArgs } from "node:util";
+
 import sharp, { type Sharp } from "sharp";
+
 import { formatReport, validateStage } from "../checks/validate";
 import { createUnitSamples } from "../geometry/vector";
 import {

@@ -1,5 +1,6 @@
 // Renders the media of the selected exercises whose pose has changed.
 import { parseArgs } from "node:util";
+
 import { formatReport, validateStage } from "../checks/validate";
 import { isMediaCurrent, writeMedia } from "../library/media";
 import { MEDIA_DIRECTORY } from "../library/paths";

@@ -11,6 +11,8 @@ import type { Frame } from "../geometry/frame";
 import type { Vector } from "../geometry/vector";
 import { COLORS } from "../palette";
 import type { Part } from "../part";
+import { buildPosedMesh } from "./posed-mesh";
+import { FOREARM, UPPER_ARM } from "./shapes";
 import {
   FINGERS,
   FLAT_HAND,
@@ -19,8 +21,6 @@ import {
   getThumbJoints,
 } from "../pose/hand-shape";
 import type { Figure, Side } from "../pose/types";
-import { buildPosedMesh } from "./posed-mesh";
-import { FOREARM, UPPER_ARM } from "./shapes";
 
 const PALM = createLoft(
   [

@@ -19,8 +19,8 @@ import {
 } from "../geometry/frame";
 import { COLORS } from "../palette";
 import type { Part } from "../part";
-import type { Figure, Side } from "../pose/types";
 import { buildPosedMesh } from "./posed-mesh";
+import type { Figure, Side } from "../pose/types";
 
 type FootShape = {
   bigToeExtension: number;

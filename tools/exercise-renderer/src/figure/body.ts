@@ -1,13 +1,13 @@
 // Builds the clothed figure. Deformable parts are meshed from posed distance fields, so there are no skinning weights.
 import type { Part } from "../part";
-import { SIDES } from "../pose/proportions";
-import type { Figure } from "../pose/types";
 import { buildBareArm } from "./arm";
 import { buildBareFoot } from "./bare-foot";
 import { buildHead } from "./head";
 import { buildShoe } from "./shoe";
 import { buildTrousers } from "./trousers";
 import { buildNeck, buildShirt } from "./trunk";
+import { SIDES } from "../pose/proportions";
+import type { Figure } from "../pose/types";
 
 /** Mesh cell sizes in metres, from the coarsest level to the finest. */
 const DETAIL_LEVELS = [

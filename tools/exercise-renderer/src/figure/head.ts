@@ -1,4 +1,5 @@
 // Rigid head and hair in head coordinates (origin at the top of the neck).
+import { getFaceColor } from "./face";
 import {
   createCapsule,
   createLoft,
@@ -14,7 +15,6 @@ import { smoothstep } from "../geometry/vector";
 import { COLORS } from "../palette";
 import type { Part } from "../part";
 import type { Figure } from "../pose/types";
-import { getFaceColor } from "./face";
 
 const SKULL = createLoft(
   [

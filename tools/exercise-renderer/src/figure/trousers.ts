@@ -7,11 +7,11 @@ import {
 import type { Frame } from "../geometry/frame";
 import { COLORS } from "../palette";
 import type { Part } from "../part";
-import { SIDES } from "../pose/proportions";
-import type { Bones, Side } from "../pose/types";
 import { buildPosedMesh } from "./posed-mesh";
 import { PELVIS, SHANK, THIGH, getFoldOffset } from "./shapes";
 import { type SpineFrames, getSpineFrames, warpAlongSpine } from "./spine-warp";
+import { SIDES } from "../pose/proportions";
+import type { Bones, Side } from "../pose/types";
 
 type LegFrames = Record<`${Side}${"Thigh" | "Shank"}`, Frame>;
 

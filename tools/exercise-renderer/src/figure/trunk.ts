@@ -11,11 +11,11 @@ import { type Frame, setOrigin, toWorld } from "../geometry/frame";
 import { smoothstep } from "../geometry/vector";
 import { COLORS } from "../palette";
 import type { Part } from "../part";
-import { SIDES, SIDE_SIGNS } from "../pose/proportions";
-import type { Figure, Side, SpinePose } from "../pose/types";
 import { buildPosedMesh } from "./posed-mesh";
 import { SLEEVE, createTorsoShape, getFoldOffset } from "./shapes";
 import { type SpineFrames, getSpineFrames, warpAlongSpine } from "./spine-warp";
+import { SIDES, SIDE_SIGNS } from "../pose/proportions";
+import type { Figure, Side, SpinePose } from "../pose/types";
 
 type TrunkFrames = SpineFrames & Record<`${Side}UpperArm`, Frame>;
 type Expansion = Pick<SpinePose, "bellyExpansion" | "ribExpansion">;

@@ -1,6 +1,7 @@
 import sharp, { type OverlayOptions, type Sharp } from "sharp";
-import { ASPECT_RATIO } from "../render/camera";
+
 import type { LibraryEntry } from "./selection";
+import { ASPECT_RATIO } from "../render/camera";
 
 type SheetCell = {
   entry: LibraryEntry;

@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import { existsSync, readFileSync } from "node:fs";
 import { mkdir, mkdtemp, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
+
 import type { Exercise } from "../exercise";
 import { FrameRenderer } from "../render/frame-renderer";
 import { writeVideo } from "../render/video";

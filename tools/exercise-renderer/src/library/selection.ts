@@ -2,7 +2,9 @@
 import { readFileSync, readdirSync } from "node:fs";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
+
 import { parse } from "yaml";
+
 import type { Exercise } from "../exercise";
 import { LIBRARY_DIRECTORY, POSES_DIRECTORY } from "./paths";
 

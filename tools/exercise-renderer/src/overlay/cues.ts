@@ -1,5 +1,12 @@
 // Wordless symbols for efforts that a pose cannot show. `effort` runs from 0 at the start picture to 1 at the end picture.
 import type { Cue } from "../exercise";
+import {
+  VIEW_BOX,
+  formatArrow,
+  formatPoints,
+  formatWithHalo,
+  projectPoint,
+} from "./svg";
 import { toWorld } from "../geometry/frame";
 import {
   type Vector,
@@ -16,13 +23,6 @@ import { getLandmarkCentre, resolvePoint } from "../pose/landmarks";
 import type { Motion } from "../pose/motion";
 import type { Figure, Landmark } from "../pose/types";
 import type { Camera } from "../render/camera";
-import {
-  VIEW_BOX,
-  formatArrow,
-  formatPoints,
-  formatWithHalo,
-  projectPoint,
-} from "./svg";
 
 type CueContext = {
   motion: Motion;

@@ -1,4 +1,5 @@
 import sharp from "sharp";
+
 import { getStills } from "../exercise";
 import { clamp, smoothstep } from "../geometry/vector";
 import { type Moment, getFigure } from "../scene";

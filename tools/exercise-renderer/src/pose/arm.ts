@@ -1,4 +1,12 @@
 import {
+  type LimbFrames,
+  getReferenceFrame,
+  rotateBallJoint,
+  solveTwoBoneIk,
+} from "./limb";
+import { GRIP_OFFSET, LENGTHS, PALM_OFFSET, SIDE_SIGNS } from "./proportions";
+import type { ArmPose, Bones, Figure, Side } from "./types";
+import {
   type Frame,
   mirrorFrame,
   rotateX,
@@ -24,14 +32,6 @@ import {
   smoothstep,
   subtract,
 } from "../geometry/vector";
-import {
-  type LimbFrames,
-  getReferenceFrame,
-  rotateBallJoint,
-  solveTwoBoneIk,
-} from "./limb";
-import { GRIP_OFFSET, LENGTHS, PALM_OFFSET, SIDE_SIGNS } from "./proportions";
-import type { ArmPose, Bones, Figure, Side } from "./types";
 
 type Arm = ArmPose<number>;
 /** The world `position` that the point `handOffset` of the hand must reach. */

@@ -1,9 +1,9 @@
 // Finds the angles that an author left to the solver.
-import { clamp } from "../geometry/vector";
 import { isFieldActive } from "./keyframes";
 import { getLandmarkBottom } from "./landmarks";
 import { type LimbBlend, buildFigure } from "./skeleton";
 import type { Contact, Figure, Landmark, Pose } from "./types";
+import { clamp } from "../geometry/vector";
 
 /** A contact together with the pose field that it controls. */
 type Constraint = Contact & { group: keyof Pose; field: string };

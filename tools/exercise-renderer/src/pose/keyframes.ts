@@ -1,7 +1,7 @@
 // Applies a keyframe's differences to the previous pose.
-import { negateX } from "../geometry/vector";
 import { FLAT_HAND, GRIPPING_HAND, RELAXED_HAND } from "./hand-shape";
 import type { ArmPose, Keyframe, LegPose, Pose } from "./types";
+import { negateX } from "../geometry/vector";
 
 type LimbPose = ArmPose & LegPose;
 

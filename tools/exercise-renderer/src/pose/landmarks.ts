@@ -1,5 +1,3 @@
-import { toWorld } from "../geometry/frame";
-import { type Vector, ZERO, add, lerpVector } from "../geometry/vector";
 import {
   FLAT_HAND,
   type HandShape,
@@ -24,6 +22,8 @@ import type {
   LimbLandmark,
   Point,
 } from "./types";
+import { toWorld } from "../geometry/frame";
+import { type Vector, ZERO, add, lerpVector } from "../geometry/vector";
 
 /** A sphere on a bone. Its radius is the distance from its centre to a surface that it rests on. */
 type Sphere<Bone> = [

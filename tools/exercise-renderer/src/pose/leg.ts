@@ -1,4 +1,12 @@
 import {
+  type LimbFrames,
+  getReferenceFrame,
+  rotateBallJoint,
+  solveTwoBoneIk,
+} from "./limb";
+import { BALL_OFFSET, HIP_OFFSET, LENGTHS, SIDE_SIGNS } from "./proportions";
+import type { Figure, LegPose, Side } from "./types";
+import {
   type Frame,
   WORLD_FRAME,
   mirrorFrame,
@@ -11,14 +19,6 @@ import {
   translateFrame,
 } from "../geometry/frame";
 import { type Vector, ZERO, cross, scale, subtract } from "../geometry/vector";
-import {
-  type LimbFrames,
-  getReferenceFrame,
-  rotateBallJoint,
-  solveTwoBoneIk,
-} from "./limb";
-import { BALL_OFFSET, HIP_OFFSET, LENGTHS, SIDE_SIGNS } from "./proportions";
-import type { Figure, LegPose, Side } from "./types";
 
 const HEEL_PIVOT: Vector = [0, -0.075, -0.05];
 /** The subtalar axis is oblique, so inversion also turns the forefoot inwards. */

@@ -1,4 +1,6 @@
 // Kinematics shared by arms and legs. A limb bone extends along its local -y.
+import { OTHER_SIDES, SIDE_SIGNS } from "./proportions";
+import type { AxialBone, Bones, LimbBone, RelativeBone, Side } from "./types";
 import {
   type Frame,
   WORLD_FRAME,
@@ -22,8 +24,6 @@ import {
   scale,
   subtract,
 } from "../geometry/vector";
-import { OTHER_SIDES, SIDE_SIGNS } from "./proportions";
-import type { AxialBone, Bones, LimbBone, RelativeBone, Side } from "./types";
 
 type LimbFrames = [upper: Frame, lower: Frame, extremity: Frame];
 type BallJoint = { flexion?: number; abduction?: number; rotation?: number };

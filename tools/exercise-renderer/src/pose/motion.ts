@@ -1,13 +1,4 @@
 // Solves an exercise's keyframes and the poses between them.
-import type { Frame } from "../geometry/frame";
-import {
-  add,
-  clamp,
-  lerp,
-  lerpVector,
-  negateX,
-  scale,
-} from "../geometry/vector";
 import {
   type Constraint,
   extractConstraints,
@@ -29,6 +20,15 @@ import type {
   Keyframe,
   LegPose,
 } from "./types";
+import type { Frame } from "../geometry/frame";
+import {
+  add,
+  clamp,
+  lerp,
+  lerpVector,
+  negateX,
+  scale,
+} from "../geometry/vector";
 
 type Solution = Figure & { constraints: Constraint[]; blendedLimbs: string[] };
 /** Returns the figure at `progress`: 0 is the first keyframe and 1 the last. */

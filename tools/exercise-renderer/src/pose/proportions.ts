@@ -1,6 +1,6 @@
 // Poses contain absolute positions, so changing a proportion requires reviewing every pose.
-import type { Vector } from "../geometry/vector";
 import type { Side } from "./types";
+import type { Vector } from "../geometry/vector";
 
 const SIDES = ["left", "right"] as const;
 const SIDE_SIGNS: Record<Side, number> = { left: 1, right: -1 };

@@ -1,15 +1,5 @@
 // Converts a numeric pose to bone frames.
 // World axes: +y is up, +z is the standing figure's front, +x is its left.
-import {
-  type Frame,
-  WORLD_FRAME,
-  rotateX,
-  rotateY,
-  rotateZ,
-  setOrigin,
-  translateFrame,
-} from "../geometry/frame";
-import { type Vector, ZERO, add, lerp, subtract } from "../geometry/vector";
 import { buildArm } from "./arm";
 import { getLandmarkBottom } from "./landmarks";
 import { buildLeg, getAnkleTarget, getToeExtension } from "./leg";
@@ -23,6 +13,16 @@ import type {
   RelativeBone,
   Side,
 } from "./types";
+import {
+  type Frame,
+  WORLD_FRAME,
+  rotateX,
+  rotateY,
+  rotateZ,
+  setOrigin,
+  translateFrame,
+} from "../geometry/frame";
+import { type Vector, ZERO, add, lerp, subtract } from "../geometry/vector";
 
 /** Limbs whose fields cannot be interpolated, such as angles at the start and a pin at the end. */
 type LimbBlend = {

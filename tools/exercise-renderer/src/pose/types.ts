@@ -1,7 +1,7 @@
 // Angles are in degrees and positions in metres. docs/exercise-renderer.md describes every field.
+import type { HandShape } from "./hand-shape";
 import type { Frame } from "../geometry/frame";
 import type { Vector } from "../geometry/vector";
-import type { HandShape } from "./hand-shape";
 
 type Side = "left" | "right";
 type AxialBone =

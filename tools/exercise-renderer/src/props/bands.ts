@@ -22,11 +22,11 @@ import {
   subtract,
 } from "../geometry/vector";
 import { COLORS } from "../palette";
+import { type Piece, createSpherePiece } from "./pieces";
+import type { BandProp, PathNode, WrapSite } from "./types";
 import { resolvePoint } from "../pose/landmarks";
 import { SIDES } from "../pose/proportions";
 import type { BoneName, Figure } from "../pose/types";
-import { type Piece, createSpherePiece } from "./pieces";
-import type { BandProp, PathNode, WrapSite } from "./types";
 
 /** An ellipse around a bone's y axis, after the bone's frame is rotated by `pitch`. */
 type WrapGeometry = {

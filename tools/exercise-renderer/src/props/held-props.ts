@@ -14,6 +14,8 @@ import {
   subtract,
 } from "../geometry/vector";
 import { COLORS } from "../palette";
+import { type Piece, createTubePiece } from "./pieces";
+import type { HeldProp } from "./types";
 import {
   FLAT_HAND,
   type HandShape,
@@ -23,8 +25,6 @@ import {
 import { resolvePoint } from "../pose/landmarks";
 import { GRIP_OFFSET } from "../pose/proportions";
 import type { Figure } from "../pose/types";
-import { type Piece, createTubePiece } from "./pieces";
-import type { HeldProp } from "./types";
 
 const getDumbbellHeadDistance: Field = (x, y, z) => {
   const hexagon =

@@ -1,14 +1,14 @@
 import { type Vector, ZERO } from "../geometry/vector";
 import type { Part } from "../part";
-import { interpolateFields } from "../pose/interpolation";
-import { resolvePoint } from "../pose/landmarks";
-import type { Figure } from "../pose/types";
 import { buildBand } from "./bands";
 import { BED_HEIGHT } from "./furniture";
 import { buildHeldProp } from "./held-props";
 import type { Piece } from "./pieces";
 import { buildRigidProp } from "./rigid-props";
 import type { Prop } from "./types";
+import { interpolateFields } from "../pose/interpolation";
+import { resolvePoint } from "../pose/landmarks";
+import type { Figure } from "../pose/types";
 
 function buildPieces(
   prop: Prop,

@@ -1,16 +1,3 @@
-import { transformField } from "../geometry/distance-fields";
-import {
-  type Frame,
-  WORLD_FRAME,
-  rotateX,
-  rotateY,
-  rotateZ,
-  setOrigin,
-} from "../geometry/frame";
-import { transformMesh } from "../geometry/mesh";
-import { ZERO } from "../geometry/vector";
-import { resolvePoint } from "../pose/landmarks";
-import type { Figure } from "../pose/types";
 import {
   createBed,
   createChair,
@@ -28,6 +15,19 @@ import {
 } from "./pieces";
 import { createRoll, createTowel } from "./soft-props";
 import type { RigidProp, RigidShape } from "./types";
+import { transformField } from "../geometry/distance-fields";
+import {
+  type Frame,
+  WORLD_FRAME,
+  rotateX,
+  rotateY,
+  rotateZ,
+  setOrigin,
+} from "../geometry/frame";
+import { transformMesh } from "../geometry/mesh";
+import { ZERO } from "../geometry/vector";
+import { resolvePoint } from "../pose/landmarks";
+import type { Figure } from "../pose/types";
 
 const markSoft = (piece: Piece): Piece[] => [{ ...piece, isSoft: true }];
 

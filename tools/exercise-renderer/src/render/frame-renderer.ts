@@ -1,4 +1,5 @@
 import sharp, { type Sharp } from "sharp";
+
 import { getStills } from "../exercise";
 import { drawOverlay, formatOverlay } from "../overlay/overlay";
 import { type Moment, buildScene } from "../scene";

@@ -1,7 +1,7 @@
 // Z-buffer triangle rasterizer.
+import type { Camera } from "./camera";
 import type { Mesh } from "../geometry/mesh";
 import { dot } from "../geometry/vector";
-import type { Camera } from "./camera";
 
 /** `depths` are metres towards the viewer. `partIndices` is -1 where nothing is drawn. */
 type SurfaceBuffers = {

@@ -1,8 +1,8 @@
 // Soft contact shadows and the key light's shadow map. Both yield occlusion from 0 to 1.
-import type { Mesh } from "../geometry/mesh";
-import { type Vector, clamp, dot, lerp } from "../geometry/vector";
 import type { Camera } from "./camera";
 import { renderDepthMap } from "./rasterizer";
+import type { Mesh } from "../geometry/mesh";
+import { type Vector, clamp, dot, lerp } from "../geometry/vector";
 
 const GROUND_SIZE = 256;
 const GROUND_EXTENT = 3.4;

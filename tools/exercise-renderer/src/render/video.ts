@@ -1,6 +1,7 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { pipeline } from "node:stream/promises";
+
 import { lerp } from "../geometry/vector";
 import type { Stage } from "../stage";
 import { FrameRenderer } from "./frame-renderer";

@@ -1,3 +1,4 @@
+import { LOWER_LEGS, RIGHT_FOOT } from "./views";
 import {
   type Arrow,
   type CameraSettings,
@@ -8,7 +9,6 @@ import {
   SUPINE_MAT,
   extendPosture,
 } from "../../authoring";
-import { LOWER_LEGS, RIGHT_FOOT } from "./views";
 
 const ON_MAT = {
   posture: LONG_SITTING,

@@ -1,3 +1,4 @@
+import { BOTH_FEET, LOWER_LEGS, RIGHT_FOOT } from "./views";
 import {
   CHAIR,
   type CameraSettings,
@@ -7,7 +8,6 @@ import {
   createCircle,
   extendPosture,
 } from "../../authoring";
-import { BOTH_FEET, LOWER_LEGS, RIGHT_FOOT } from "./views";
 
 const ON_CHAIR = { posture: SEATED, isBarefoot: true, props: [CHAIR] };
 const FOOT_RAISED = extendPosture(SEATED, {

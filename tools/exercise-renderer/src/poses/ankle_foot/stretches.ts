@@ -1,3 +1,4 @@
+import { LOWER_LEGS } from "./views";
 import {
   CHAIR,
   CUPPED_HAND,
@@ -14,7 +15,6 @@ import {
   placeHandOnWall,
   solveContact,
 } from "../../authoring";
-import { LOWER_LEGS } from "./views";
 
 const STRETCH = {
   timing: STRETCH_TIMING,

@@ -1,4 +1,12 @@
 import {
+  ELBOW_ON_TABLE,
+  FRONT_TABLE,
+  LEFT_HAND,
+  PARTS_BEHIND_HAND,
+  THUMB_SIDE_VIEW,
+  restForearm,
+} from "./setups";
+import {
   type Arrow,
   type Exercise,
   FIST,
@@ -9,14 +17,6 @@ import {
   placeFinger,
   solveThumb,
 } from "../../authoring";
-import {
-  ELBOW_ON_TABLE,
-  FRONT_TABLE,
-  LEFT_HAND,
-  PARTS_BEHIND_HAND,
-  THUMB_SIDE_VIEW,
-  restForearm,
-} from "./setups";
 
 const STRAIGHT_HAND = createHand({ curl: [0, 0, 0], spread: 0.1 });
 const HOOK_FIST = createHand({ curl: [0, 98, 72], spread: 0 });

@@ -1,4 +1,3 @@
-import { type Exercise, createHand, solveThumb } from "../../authoring";
 import {
   ELBOW_ON_TABLE,
   FRONT_TABLE,
@@ -8,6 +7,7 @@ import {
   THUMB_SIDE_VIEW,
   restForearm,
 } from "./setups";
+import { type Exercise, createHand, solveThumb } from "../../authoring";
 
 const OPEN_HAND = createHand({ spread: 0.35, thumb: "out" });
 const OPPOSITIONS = [

@@ -1,4 +1,12 @@
 import {
+  ELBOW_ON_TABLE,
+  FRONT_TABLE,
+  HAND_OVER_EDGE,
+  LEFT_HAND,
+  PARTS_BEHIND_HAND,
+  SIDE_TABLE,
+} from "./setups";
+import {
   type Exercise,
   GRIPPING_HAND,
   type Point,
@@ -8,14 +16,6 @@ import {
   createHand,
   extendPosture,
 } from "../../authoring";
-import {
-  ELBOW_ON_TABLE,
-  FRONT_TABLE,
-  HAND_OVER_EDGE,
-  LEFT_HAND,
-  PARTS_BEHIND_HAND,
-  SIDE_TABLE,
-} from "./setups";
 
 const FOREARM: Point[] = [
   { bone: "leftForearm", offset: [0, -0.04, 0] },
