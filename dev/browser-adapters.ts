@@ -7,6 +7,11 @@ function adaptBrowser(): void {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
 
+  // On a phone, a multiline input starts one line high and grows with its text.
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync("textarea { field-sizing: content }");
+  document.adoptedStyleSheets.push(styleSheet);
+
   // A reload stands for a cold start, which opens the first screen unless a join link caused it.
   if (location.pathname !== "/join") history.replaceState(null, "", "/");
 }

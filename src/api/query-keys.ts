@@ -22,6 +22,9 @@ const queryKeys = {
   messages: (patientId: string) => ["messages", patientId] as const,
   threads: ["threads"],
   unreadCount: ["unread-count"],
+
+  prefetchFingerprint: (patientId: string) =>
+    ["prefetch-fingerprint", patientId] as const,
 } as const;
 
 export { queryKeys };

@@ -1,3 +1,4 @@
+import { useFeedbackReplacement } from "@/hooks/feedback/feedback-replacement";
 import { useReminderSync } from "@/hooks/reminders/reminder-sync";
 import { useLiveUpdates } from "@/hooks/sync/live-updates";
 import { useLocaleSync } from "@/hooks/sync/locale-sync";
@@ -6,6 +7,7 @@ import { usePatientPrefetch } from "@/hooks/sync/patient-prefetch";
 
 /** A patient's background work. As a leaf, its updates re-render no screen. */
 function PatientSync(): null {
+  useFeedbackReplacement();
   useLiveUpdates();
   useLocaleSync();
   useOutboxDelivery();

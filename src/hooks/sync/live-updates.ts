@@ -1,8 +1,4 @@
-import {
-  useQueryClient,
-  type QueryClient,
-  type QueryKey,
-} from "@tanstack/react-query";
+import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { useConnectionStatus } from "@/api/connection";
@@ -11,23 +7,7 @@ import { openSocket, type EventName } from "@/api/socket";
 import { useIsForeground } from "@/hooks/app/foreground";
 
 import { EVENT_KEYS } from "./event-keys";
-
-/** Refetches the queries under `queryKey` with requests that start after this call. */
-async function refreshQueries(
-  queryClient: QueryClient,
-  queryKey: QueryKey
-): Promise<void> {
-  // React Query joins a first load instead of restarting it, and that response may predate the change.
-  const loadingQueries = queryClient.getQueryCache().findAll({
-    queryKey,
-    fetchStatus: "fetching",
-    predicate: ({ state }) => state.data === undefined,
-  });
-  await queryClient.invalidateQueries({ queryKey });
-  await queryClient.invalidateQueries({
-    predicate: (query) => loadingQueries.includes(query),
-  });
-}
+import { refreshQueries } from "./query-refresh";
 
 /** Holds a socket while the app is online and in the foreground, and refetches on its events. */
 function useLiveUpdates(): void {
