@@ -1,4 +1,108 @@
-// PLACEHOLDER
-function useOutboxDelivery(): void {}
+import { useEffect } from "react";
 
-export { useOutboxDelivery };
+import { useConnectionStatus } from "@/api/connection";
+import {
+  ApiError,
+  getErrorCode,
+  hasErrorCode,
+  isRefusal,
+  NetworkError,
+} from "@/api/errors";
+import { queryKeys } from "@/api/query-keys";
+import { decodeClaims, getTokens } from "@/api/tokens";
+import { useAccount } from "@/context/account-context";
+import type { Account } from "@/context/account-data";
+import { getOutbox, getOutboxStore } from "@/context/outbox-store";
+import { getDatabase, isDatabaseOpen } from "@/db/account-database";
+import type { OutboxEntry } from "@/db/schema/outbox-entries";
+import { reportError } from "@/device/error-reporting";
+import { getBackoffMs } from "@/utils/backoff";
+
+import { removeOutboxEntry } from "./outbox";
+import { sendPayload } from "./outbox-requests";
+
+/** Whether both the current tokens and the open database are those of `account`. */
+function isAccountOpen({ userId, database }: Account): boolean {
+  const tokens = getTokens();
+  const hasOwnTokens = tokens !== null && decodeClaims(tokens).sub === userId;
+  return hasOwnTokens && isDatabaseOpen() && getDatabase() === database;
+}
+
+/**
+ * Sends the pending entries of `account` one at a time, oldest first, until the returned function is
+ * called or the account closes. A refused entry is skipped. Any other failure is retried with backoff.
+ */
+function startOutboxDelivery(account: Account): () => void {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  let isSending = false;
+  let failureCount = 0;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function isStopped(): boolean {
+    return signal.aborted || !isAccountOpen(account);
+  }
+
+  function throwIfStopped(): void {
+    if (isStopped()) throw new Error("Outbox delivery has stopped");
+  }
+
+  async function sendEntry({ id, payload }: OutboxEntry): Promise<void> {
+    try {
+      await sendPayload({ account, signal, throwIfStopped }, payload);
+      throwIfStopped();
+      removeOutboxEntry(account, id);
+    } catch (error) {
+      if (isStopped()) return;
+      if (!isRefusal(error)) throw error;
+      getOutbox(account).actions.updateEntry(id, {
+        errorCode: getErrorCode(error),
+      });
+      if (hasErrorCode(error, "access_ended"))
+        void account.queryClient.invalidateQueries({ queryKey: queryKeys.me });
+    }
+  }
+
+  async function sendNextEntry(): Promise<void> {
+    const entry = getOutbox(account).entries.find(
+      ({ errorCode }) => errorCode === null
+    );
+    if (!entry || isSending || isStopped()) return;
+
+    clearTimeout(retryTimer);
+    isSending = true;
+    try {
+      await sendEntry(entry);
+    } catch (error) {
+      if (!(error instanceof ApiError || error instanceof NetworkError))
+        reportError(error);
+      retryTimer = setTimeout(sendNextEntry, getBackoffMs(failureCount++));
+      return;
+    } finally {
+      isSending = false;
+    }
+    failureCount = 0;
+    void sendNextEntry();
+  }
+
+  const unsubscribe = getOutboxStore(account).subscribe(sendNextEntry);
+  void sendNextEntry();
+
+  return () => {
+    unsubscribe();
+    clearTimeout(retryTimer);
+    abortController.abort();
+  };
+}
+
+/** Delivers the outbox while online. A reconnection restarts delivery without any delay. */
+function useOutboxDelivery(): void {
+  const account = useAccount();
+  const isOnline = useConnectionStatus() === "online";
+
+  useEffect(() => {
+    if (isOnline) return startOutboxDelivery(account);
+  }, [account, isOnline]);
+}
+
+export { startOutboxDelivery, useOutboxDelivery };

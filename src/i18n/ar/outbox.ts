@@ -1,3 +1,15 @@
-const outbox = {};
+const outbox = {
+  status: {
+    waiting: "بانتظار الاتصال",
+    pending: "جارٍ الإرسال…",
+    sent: "أُرسلت",
+    read: "قُرئت",
+    failed: "لم تُرسل",
+  },
+  remove: {
+    title: "هل تريد إزالة هذه الرسالة؟",
+    message: "لم تُرسل هذه الرسالة، وستُحذف من هذا الهاتف.",
+  },
+};
 
 export { outbox };
