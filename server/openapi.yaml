@@ -405,6 +405,27 @@ paths:
           type: array
           items:
             type: string
+            enum:
+            - ankle_weight
+            - balance_pad
+            - bed
+            - chair
+            - doorway
+            - dumbbell
+            - exercise_ball
+            - foam_roller
+            - mat
+            - pillow
+            - putty
+            - resistance_band
+            - rubber_band
+            - small_ball
+            - step
+            - stick
+            - strap
+            - table
+            - towel
+            - wall
         explode: true
         style: form
       - in: query

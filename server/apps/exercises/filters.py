@@ -28,7 +28,7 @@ class ExerciseFilterSet(filters.FilterSet):  # type: ignore[misc]
         return search_exercises(exercises, query)
 
     # The type of one value. The generator would otherwise take the array type of the column.
-    @extend_schema_field(str)
+    @extend_schema_field({"type": "string", "enum": Equipment.values})
     def filter_equipment(
         self, exercises: ExerciseQuerySet, name: str, equipment: list[str]
     ) -> ExerciseQuerySet:

@@ -12,6 +12,7 @@ from apps.exercises.search.normalization import normalize_text
 from apps.exercises.search.spelling import correct_words
 from apps.exercises.search.vocabulary import Vocabulary
 from apps.exercises.search.word_forms import (
+    GOAL_WORDS,
     build_phrase_key,
     get_stem,
     remove_stop_words,
@@ -60,6 +61,7 @@ def _match_tsquery(tsquery: str) -> Q:
 def _rank_matches(matches: ExerciseQuerySet, text: str, terms: list[Term]) -> ExerciseQuerySet:
     name_column = "normalized_name_en" if text.isascii() else "normalized_name_ar"
     vector_match = "search_vector @@ to_tsquery('simple', %s)"
+    goal_words = sorted(GOAL_WORDS.intersection(text.split()))
     # SQL with one parameter each, most significant first. As ORM expressions, these take longer
     # to compile than the whole query takes to run.
     criteria = [
@@ -67,6 +69,7 @@ def _rank_matches(matches: ExerciseQuerySet, text: str, terms: list[Term]) -> Ex
         ("%s = ANY(phrase_keys)", build_phrase_key(text.split())),
         (f"starts_with({name_column}, %s)", text),
         (vector_match, _join_within_phrase(terms, Weight.BODY_REGION)),
+        *((vector_match, _format_term({word})) for word in goal_words),
         (vector_match, _join_within_phrase(terms, Weight.NAME)),
         (vector_match, _join_within_phrase(terms, Weight.NAME + Weight.ALIAS)),
         (vector_match, _join_all_but_one(terms, Weight.BODY_REGION)),

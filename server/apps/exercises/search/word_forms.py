@@ -5,16 +5,18 @@ from functools import lru_cache
 
 from apps.exercises.search.normalization import normalize_text
 
-_FUNCTION_WORDS = (
-    "a an and at by for from in into of on or the to using with your "
-    "ال في على إلى من مع عن أو و ب ل ع أثناء باستخدام بواسطة"
-)
 # True of many exercises but written in few, so "knee strengthening" would find almost nothing.
-_GENERIC_WORDS = (
-    "exercise exercises workout rehab rehabilitation strength strengthen strengthening "
-    "range motion rom تمرين تمارين التمرين التمارين تأهيل تقوية لتقوية"
+GOAL_WORDS = frozenset(
+    normalize_text("strength strengthen strengthening range motion rom تقوية لتقوية").split()
 )
-STOP_WORDS = frozenset(normalize_text(f"{_FUNCTION_WORDS} {_GENERIC_WORDS}").split())
+STOP_WORDS = GOAL_WORDS | frozenset(
+    normalize_text(
+        "a an and at by for from in into of on or the to using with your "
+        "exercise exercises workout rehab rehabilitation "
+        "ال في على إلى من مع عن أو و ب ل ع أثناء باستخدام بواسطة "
+        "تمرين تمارين التمرين التمارين تأهيل"
+    ).split()
+)
 
 # The article, alone or after the clitics and, then, with, like, on and for.
 _ARABIC_ARTICLE = re.compile(r"^[وف]?(?:[بكع]?ال|لل)(?=..)")

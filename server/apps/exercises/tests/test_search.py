@@ -121,6 +121,12 @@ def test_exact_name_ranks_first(list_names):
     assert list_names(q=" BRIDGE ") == ["Bridge", "Bridge march"]
 
 
+def test_exercise_with_the_goal_word_ranks_first(list_names):
+    ExerciseFactory(name_en="Heel raise", aliases=["standing calf strengthening"])
+
+    assert list_names(q="calf strength") == ["Heel raise", "Calf stretch"]
+
+
 def test_name_match_ranks_above_equipment_match(list_names):
     ExerciseFactory(name_en="Wring a towel")
 
