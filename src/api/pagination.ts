@@ -30,4 +30,18 @@ async function fetchAllPages<Row>(
   return rows;
 }
 
-export { fetchAllPages, getNextCursor, getNextOffset };
+/** Returns the rows of every page of a cursor-paginated list. */
+async function fetchAllCursorPages<Row>(
+  fetchPage: (cursor: string | undefined) => Promise<Page<Row>>
+): Promise<Row[]> {
+  const rows: Row[] = [];
+  let cursor: string | undefined;
+  do {
+    const page: Page<Row> = await fetchPage(cursor);
+    rows.push(...page.results);
+    cursor = getNextCursor(page);
+  } while (cursor !== undefined);
+  return rows;
+}
+
+export { fetchAllCursorPages, fetchAllPages, getNextCursor, getNextOffset };

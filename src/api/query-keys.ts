@@ -17,6 +17,12 @@ const queryKeys = {
   recentDosages: ["recent-dosages"],
 
   exercises: ["exercises"],
+  exerciseCatalog: ["exercises", "catalog"],
+  exerciseSearch: (parameters: object) =>
+    ["exercises", "search", parameters] as const,
+  exercise: (exerciseId: string) => ["exercises", exerciseId] as const,
+  exerciseUsage: (exerciseId: string) =>
+    ["exercises", exerciseId, "usage"] as const,
   favoriteExercises: ["favorite-exercises"],
 
   messages: (patientId: string) => ["messages", patientId] as const,

@@ -1,6 +1,35 @@
-// PLACEHOLDER
-function ExerciseMedia(_props: { exercise: object; isPaused?: boolean }): null {
-  return null;
+import type { ReactElement } from "react";
+
+import type { Schemas } from "@/api/types";
+import { useMediaUri } from "@/hooks/media/media-uri";
+
+import { ImagePager } from "./ImagePager";
+import { LoopingVideo } from "./LoopingVideo";
+import { MediaFrame } from "./MediaFrame";
+
+type ExerciseMediaProps = { exercise: Schemas["Exercise"]; isPaused?: boolean };
+
+/** The exercise's looping video or its images. It renders nothing when there are neither. */
+function ExerciseMedia({
+  exercise,
+  isPaused,
+}: ExerciseMediaProps): ReactElement | null {
+  const { imageUrls, mediaKeys, source } = exercise;
+  const videoUri = useMediaUri(exercise.videoUrl);
+
+  if (mediaKeys.length === 0) return null;
+  return (
+    <MediaFrame key={mediaKeys.join()}>
+      {videoUri ?
+        <LoopingVideo
+          uri={videoUri}
+          stillUrls={imageUrls}
+          hasSound={source === "custom"}
+          isPaused={isPaused}
+        />
+      : <ImagePager urls={imageUrls} />}
+    </MediaFrame>
+  );
 }
 
 export { ExerciseMedia };

@@ -14,6 +14,11 @@ const media = {
   },
   playVideo: "تشغيل الفيديو",
   pauseVideo: "إيقاف الفيديو مؤقتًا",
+  soundOn: "تشغيل صوت الفيديو",
+  soundOff: "كتم صوت الفيديو",
+  previousImage: "الصورة السابقة",
+  nextImage: "الصورة التالية",
+  imagePosition: "الصورة {{position}} من {{total}}",
 };
 
 export { media };

@@ -14,6 +14,11 @@ const media = {
   },
   playVideo: "Play video",
   pauseVideo: "Pause video",
+  soundOn: "Turn the video’s sound on",
+  soundOff: "Turn the video’s sound off",
+  previousImage: "Previous picture",
+  nextImage: "Next picture",
+  imagePosition: "Picture {{position}} of {{total}}",
 };
 
 export { media };
