@@ -59,4 +59,10 @@ function useProgram(
   });
 }
 
-export { getProgramsOptions, useActiveProgram, useProgram, usePrograms };
+export {
+  findActiveProgram,
+  getProgramsOptions,
+  useActiveProgram,
+  useProgram,
+  usePrograms,
+};

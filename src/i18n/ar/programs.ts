@@ -1,3 +1,75 @@
-const programs = {};
+const programs = {
+  title: "البرنامج",
+  status: {
+    active: "نشط",
+    upcoming: "لم يبدأ بعد",
+    ended: "انتهى",
+    draft: "مسودة",
+    archived: "برنامج سابق",
+  },
+  sections: {
+    start: "إنشاء برنامج آخر",
+    drafts: "المسودات",
+    history: "السجل",
+  },
+  start: {
+    blank: "برنامج جديد",
+    template: "من قالب",
+    copyCurrent: "نسخ الحالي",
+    copyLast: "نسخ السابق",
+  },
+  empty: {
+    title: "لا برنامج بعد",
+    noActiveTitle: "لا يوجد برنامج حالي",
+    message: "اختر التمارين من المكتبة أو ابدأ من قالب.",
+    archivedTitle: "لا برامج",
+    archivedMessage: "استعد ملف هذا المريض من الأرشيف لتنشئ له برنامجًا.",
+  },
+  period: {
+    range: "من {{start}} إلى {{end}}",
+    since: "منذ {{date}}",
+    starts: "يبدأ في {{date}}",
+    edited: "آخر تعديل {{date}}",
+    neverStarted: "استُبدل قبل أن يبدأ",
+  },
+  pdf: "PDF",
+  edit: "تعديل البرنامج",
+  editDraft: "تعديل وإسناد",
+  copy: "نسخ إلى برنامج جديد",
+  reuse: "إعادة الاستخدام",
+  deleteDraft: {
+    action: "حذف المسودة",
+    title: "هل تريد حذف هذه المسودة؟",
+    message: "ستُحذف مسودة «{{title}}». لم يطّلع عليها المريض.",
+    done: "حُذفت المسودة",
+  },
+  missing: {
+    title: "هذا البرنامج لم يعد موجودًا",
+    message: "ربما حُذف من جهاز آخر.",
+  },
+  history: {
+    title: "سجل الإصدارات",
+    showAll: "كل الإصدارات",
+    version: "الإصدار {{version}}",
+    assigned: "أُسند البرنامج",
+    noChanges: "حُفظ دون تغييرات",
+    showExercises: "عرض التمارين",
+    hideExercises: "إخفاء التمارين",
+  },
+  changes: {
+    added: "أُضيف تمرين {{name}}",
+    removed: "أُزيل تمرين {{name}}",
+    itemValue: "{{name}}: {{next}} (سابقًا: {{previous}})",
+    itemNote: "{{name}}: ملاحظة جديدة «{{note}}»",
+    itemNoteRemoved: "{{name}}: أُزيلت الملاحظة",
+    reordered: "تغيّر ترتيب التمارين",
+    title: "تغيّر العنوان إلى «{{title}}»",
+    notes: "ملاحظات جديدة للبرنامج: «{{notes}}»",
+    notesRemoved: "أُزيلت ملاحظات البرنامج",
+    startDate: "أصبح تاريخ البدء {{date}}",
+    endDate: "أصبح تاريخ الانتهاء {{date}}",
+    endDateRemoved: "أُزيل تاريخ الانتهاء",
+  },
+};
 
 export { programs };

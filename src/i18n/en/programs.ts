@@ -1,3 +1,76 @@
-const programs = {};
+const programs = {
+  title: "Program",
+  status: {
+    active: "Active",
+    upcoming: "Upcoming",
+    ended: "Ended",
+    draft: "Draft",
+    archived: "Past program",
+  },
+  sections: {
+    start: "Start another",
+    drafts: "Drafts",
+    history: "History",
+  },
+  start: {
+    blank: "New program",
+    template: "From a template",
+    copyCurrent: "Copy current",
+    copyLast: "Copy previous",
+  },
+  empty: {
+    title: "No program yet",
+    noActiveTitle: "No active program",
+    message: "Pick exercises from the library, or start from a template.",
+    archivedTitle: "No programs",
+    archivedMessage:
+      "Restore this patient from their Profile tab to build one.",
+  },
+  period: {
+    range: "{{start}} to {{end}}",
+    since: "Since {{date}}",
+    starts: "Starts {{date}}",
+    edited: "Edited {{date}}",
+    neverStarted: "Replaced before it started",
+  },
+  pdf: "PDF",
+  edit: "Edit program",
+  editDraft: "Edit and assign",
+  copy: "Copy to a new program",
+  reuse: "Use again",
+  deleteDraft: {
+    action: "Delete draft",
+    title: "Delete this draft?",
+    message: "“{{title}}” will be deleted. The patient has never seen it.",
+    done: "Draft deleted",
+  },
+  missing: {
+    title: "This program is gone",
+    message: "It was deleted, possibly on another device.",
+  },
+  history: {
+    title: "Version history",
+    showAll: "All versions",
+    version: "Version {{version}}",
+    assigned: "Assigned",
+    noChanges: "Saved with no changes",
+    showExercises: "Show exercises",
+    hideExercises: "Hide exercises",
+  },
+  changes: {
+    added: "Added {{name}}",
+    removed: "Removed {{name}}",
+    itemValue: "{{name}}: {{next}} (was {{previous}})",
+    itemNote: "{{name}}: new note “{{note}}”",
+    itemNoteRemoved: "{{name}}: note removed",
+    reordered: "Exercises reordered",
+    title: "Renamed to “{{title}}”",
+    notes: "New program notes: “{{notes}}”",
+    notesRemoved: "Program notes removed",
+    startDate: "Start date moved to {{date}}",
+    endDate: "End date set to {{date}}",
+    endDateRemoved: "End date removed",
+  },
+};
 
 export { programs };

@@ -1,0 +1,34 @@
+import { toTemplateItem } from "@/utils/template-items";
+
+import { callApi, invitePatient } from "./accounts";
+import { pressButton } from "./controls";
+import { assignProgram } from "./programs";
+
+/** Saves a template of a program that it first assigns to a patient of its own. */
+async function createTemplate(
+  therapist,
+  { title = "Knee starter", items } = {}
+) {
+  const patient = await invitePatient(therapist, { name: "Omar Saleh" });
+  const program = await assignProgram(therapist, patient, { items });
+  return callApi(therapist, "POST /templates", {
+    title,
+    items: program.items.map(toTemplateItem),
+  });
+}
+
+function editProgram(therapist, program, changes) {
+  return callApi(therapist, `PUT /programs/${program.id}`, {
+    ...program,
+    ...changes,
+  });
+}
+
+/** Starts the therapist's app on the Patient detail of `patient`. */
+async function openPatientDetail(openApp, therapist, patient, options?) {
+  const page = await openApp(therapist, options);
+  await pressButton(page, patient.name);
+  return page;
+}
+
+export { createTemplate, editProgram, openPatientDetail };

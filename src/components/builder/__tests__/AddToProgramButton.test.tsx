@@ -1,0 +1,72 @@
+import { act, screen } from "@testing-library/react-native";
+
+import { draftActions, getOpenDraft } from "@/context/program-draft-store";
+import { pressButton } from "@test/controls";
+import { buildExercise, buildTherapistUser } from "@test/factories";
+import { buildPage, mockRoute } from "@test/mock-server";
+import { buildDraft, buildDraftItem } from "@test/program-factories";
+import { renderApp } from "@test/render-app";
+
+const exercise = buildExercise();
+
+async function renderExerciseDetail({ recentDosages = [] } = {}) {
+  mockRoute("GET /exercises/{id}", exercise);
+  mockRoute("GET /recent-dosages", buildPage(recentDosages));
+  mockRoute("GET /patient-summaries", buildPage([buildPatientSummary()]));
+  await renderApp({
+    user: buildTherapistUser(),
+    route: "ExerciseDetail",
+    params: { exerciseId: exercise.id },
+  });
+}
+
+it("asks for the patient when no draft is open", async () => {
+  await renderExerciseDetail();
+  await pressButton("Add to program");
+
+  await pressButton(/Sam Test/);
+
+  expect(
+    screen.getByRole("button", { name: "Review program for Sam Test" })
+  ).toBeOnTheScreen();
+});
+
+it("adds an exercise with its remembered dosage and no side", async () => {
+  const dosage = {
+    exerciseId: exercise.id,
+    sets: 2,
+    reps: 15,
+    holdSec: 5,
+    perDay: 3,
+    daysOfWeek: [1, 4],
+    side: "left",
+  };
+  await renderExerciseDetail({ recentDosages: [dosage] });
+  await pressButton("Add to program");
+
+  await pressButton(/Sam Test/);
+
+  expect(getOpenDraft().items).toMatchObject([
+    {
+      sets: "2",
+      reps: "15",
+      holdSec: "5",
+      perDay: "3",
+      daysOfWeek: [1, 4],
+      side: "none",
+    },
+  ]);
+});
+
+it("removes an exercise that the open draft has", async () => {
+  await renderExerciseDetail();
+  await act(async () =>
+    draftActions.openDraft(
+      buildDraft({ items: [buildDraftItem({ exercise })] })
+    )
+  );
+
+  await pressButton("Remove from program");
+
+  expect(getOpenDraft().items).toEqual([]);
+});

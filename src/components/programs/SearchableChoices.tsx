@@ -1,0 +1,50 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+
+import { AppText } from "@/components/ui/AppText";
+import { SearchField } from "@/components/ui/SearchField";
+import { normalizeSearchText } from "@/utils/search-normalization";
+
+type SearchableChoicesProps<Choice> = {
+  choices: Choice[];
+  getName: (choice: Choice) => string;
+  placeholder: string;
+  noMatchesMessage: string;
+  children: (matches: Choice[]) => ReactNode;
+};
+
+const MIN_SEARCHABLE_COUNT = 6;
+
+/** The choices of a picker sheet, under a search field when there are too many to scan. */
+function SearchableChoices<Choice>({
+  choices,
+  getName,
+  placeholder,
+  noMatchesMessage,
+  children,
+}: SearchableChoicesProps<Choice>): ReactElement {
+  const [query, setQuery] = useState("");
+  const normalizedQuery = normalizeSearchText(query);
+  const matches = choices.filter((choice) =>
+    normalizeSearchText(getName(choice)).includes(normalizedQuery)
+  );
+
+  return (
+    <>
+      {choices.length >= MIN_SEARCHABLE_COUNT && (
+        <SearchField
+          value={query}
+          onChangeText={setQuery}
+          placeholder={placeholder}
+        />
+      )}
+      {matches.length > 0 ?
+        children(matches)
+      : <AppText color="textMuted" align="center">
+          {noMatchesMessage}
+        </AppText>
+      }
+    </>
+  );
+}
+
+export { SearchableChoices };
