@@ -47,7 +47,8 @@ function createQueryClient(): QueryClient {
           !isRefusal(error) && failureCount < MAX_RETRY_COUNT,
       },
       // Only the outbox queues writes. Any other write fails at once when offline.
-      mutations: { networkMode: "always" },
+      // A finished mutation is not cached, since its variables may hold a password.
+      mutations: { networkMode: "always", gcTime: 0 },
     },
   });
   return queryClient;
