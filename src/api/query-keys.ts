@@ -29,6 +29,7 @@ const queryKeys = {
   threads: ["threads"],
   unreadCount: ["unread-count"],
 
+  allPrefetchFingerprints: ["prefetch-fingerprint"],
   prefetchFingerprint: (patientId: string) =>
     ["prefetch-fingerprint", patientId] as const,
 } as const;
