@@ -16,6 +16,8 @@ const lightColors = {
   accentInverse: "#F4BC5E",
   info: "#1F638A",
   infoSubtle: "#E2F0F6",
+  /** A progress fill behind `text`, as in a countdown. */
+  infoFill: "#9CCBE3",
   success: "#3B6E1A",
   successSubtle: "#E9F3DC",
   danger: "#A82E28",
@@ -45,6 +47,7 @@ const darkColors: Colors = {
   accentInverse: "#8A5200",
   info: "#74B8DA",
   infoSubtle: "#132B39",
+  infoFill: "#1F638A",
   success: "#A3CF72",
   successSubtle: "#1F2E12",
   danger: "#F2948C",

@@ -1,6 +1,9 @@
-import { format, isThisYear, parseISO, setDay } from "date-fns";
+import { format } from "date-fns/format";
+import { isThisYear } from "date-fns/isThisYear";
 import { ar } from "date-fns/locale/ar";
 import { enUS } from "date-fns/locale/en-US";
+import { parseISO } from "date-fns/parseISO";
+import { setDay } from "date-fns/setDay";
 
 import { i18n } from "@/i18n";
 import type { Language } from "@/i18n/language";

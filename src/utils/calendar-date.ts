@@ -1,10 +1,8 @@
-import {
-  addDays,
-  differenceInCalendarDays,
-  format,
-  getDay,
-  parseISO,
-} from "date-fns";
+import { addDays } from "date-fns/addDays";
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { getDay } from "date-fns/getDay";
+import { parseISO } from "date-fns/parseISO";
 
 /** A Gregorian date as `YYYY-MM-DD`. String order is chronological order. */
 type CalendarDate = string;

@@ -24,4 +24,9 @@ function getEndEdge(direction: Direction): "left" | "right" {
   return direction === "rtl" ? "left" : "right";
 }
 
-export { getEndEdge, getStartEdge, getTextDirection };
+/** Keeps a code or an email in order inside Arabic text, which moves leading digits to its end. */
+function isolateLeftToRight(text: string): string {
+  return `\u2066${text}\u2069`;
+}
+
+export { getEndEdge, getStartEdge, getTextDirection, isolateLeftToRight };

@@ -1,4 +1,4 @@
-import { clamp } from "date-fns";
+import { clamp } from "date-fns/clamp";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";

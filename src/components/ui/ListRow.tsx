@@ -12,9 +12,11 @@ import { spacing, type Tone } from "@/constants/theme";
 
 type ListRowProps = Pick<
   SpringPressableProps,
-  "role" | "aria-checked" | "aria-label"
+  "role" | "aria-checked" | "aria-label" | "accessibilityHint"
 > & {
   title: string;
+  /** Shown right after the title. */
+  tag?: ReactNode;
   subtitle?: string;
   /** The current value of a setting, shown at the end. */
   value?: string;
@@ -30,6 +32,7 @@ type ListRowProps = Pick<
 
 function ListRow({
   title,
+  tag,
   subtitle,
   value,
   icon,
@@ -49,12 +52,18 @@ function ListRow({
           <UserText
             weight="medium"
             color={tone === "danger" ? "danger" : "text"}
-            style={styles.text}
+            style={styles.title}
           >
             {title}
           </UserText>
+          {tag}
           {!!value && (
-            <UserText variant="label" color="textMuted" style={styles.text}>
+            <UserText
+              variant="label"
+              color="textMuted"
+              align="end"
+              style={styles.value}
+            >
               {value}
             </UserText>
           )}
@@ -98,10 +107,10 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    justifyContent: "space-between",
-    columnGap: spacing.md,
+    columnGap: spacing.sm,
   },
-  text: { flexShrink: 1 },
+  title: { flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
 });
 
 export { ListRow };

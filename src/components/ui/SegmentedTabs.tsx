@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
 import { CountBadge } from "@/components/ui/CountBadge";
 import { SpringPressable } from "@/components/ui/SpringPressable";
+import { UserText } from "@/components/ui/UserText";
 import { maxFontScales, radius, sizes, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/theme/styles";
 
@@ -51,7 +51,7 @@ function SegmentedTabs<Value extends string | number>({
             <View
               style={[styles.segment, isSelected && styles.selectedSegment]}
             >
-              <AppText
+              <UserText
                 variant="label"
                 weight="medium"
                 color={isSelected ? "text" : "textMuted"}
@@ -61,7 +61,7 @@ function SegmentedTabs<Value extends string | number>({
                 style={styles.label}
               >
                 {option.label}
-              </AppText>
+              </UserText>
               <CountBadge count={option.badgeCount ?? 0} />
             </View>
           </SpringPressable>
@@ -80,7 +80,7 @@ const useStyles = createStyles((colors) => ({
   touchTarget: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: sizes.touchTarget + spacing.xs,
+    minWidth: sizes.touchTarget + spacing.sm,
     minHeight: sizes.touchTarget,
     padding: TRACK_PADDING,
   },

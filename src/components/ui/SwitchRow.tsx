@@ -1,40 +1,64 @@
 import type { ReactElement } from "react";
-import { Switch, View } from "react-native";
+import { View } from "react-native";
 
+import { Icon } from "@/components/ui/Icon";
 import { ListRow, type ListRowProps } from "@/components/ui/ListRow";
-import { useColors } from "@/hooks/theme/colors";
+import { radius } from "@/constants/theme";
+import { createStyles } from "@/hooks/theme/styles";
 
 type SwitchRowProps = Pick<
   ListRowProps,
-  "title" | "subtitle" | "icon" | "tone" | "isDisabled"
+  "title" | "subtitle" | "tag" | "icon" | "leading" | "tone" | "isDisabled"
 > & {
   value: boolean;
   onChange: (value: boolean) => void;
 };
 
+/** The whole row is the switch, since the track alone is smaller than a touch target. */
 function SwitchRow({
   value,
   onChange,
-  isDisabled,
   ...rowProps
 }: SwitchRowProps): ReactElement {
-  const colors = useColors();
+  const styles = useStyles();
 
-  // On iOS a Switch aligns itself to the top of a row unless a view wraps it.
-  const control = (
-    <View>
-      <Switch
-        aria-label={rowProps.title}
-        value={value}
-        onValueChange={onChange}
-        disabled={isDisabled}
-        trackColor={{ false: colors.outline, true: colors.accent }}
-        thumbColor={colors.onScrim}
-      />
+  const track = (
+    <View style={[styles.track, value && styles.checkedTrack]}>
+      <View style={styles.thumb}>
+        {value && <Icon name="check" size={12} color="onAccent" />}
+      </View>
     </View>
   );
 
-  return <ListRow {...rowProps} trailing={control} />;
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={track}
+    />
+  );
 }
+
+const useStyles = createStyles((colors) => ({
+  track: {
+    width: 50,
+    padding: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.outline,
+  },
+  checkedTrack: { alignItems: "flex-end", backgroundColor: colors.accent },
+  thumb: {
+    alignItems: "center",
+    justifyContent: "center",
+    width: 24,
+    height: 24,
+    borderRadius: radius.pill,
+    backgroundColor: colors.onScrim,
+  },
+}));
 
 export { SwitchRow };

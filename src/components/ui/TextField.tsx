@@ -34,6 +34,8 @@ type TextFieldProps = FieldLabelProps &
     /** Sets the keyboard, capitalization and direction. A password gets a reveal button. */
     type?: keyof typeof INPUT_PRESETS;
     trailing?: ReactNode;
+    /** Turns the return key into Next, which calls this and leaves the keyboard open. */
+    onNext?: () => void;
   };
 
 function TextField({
@@ -43,6 +45,7 @@ function TextField({
   error,
   type = "text",
   trailing,
+  onNext,
   onFocus,
   onBlur,
   style,
@@ -65,6 +68,11 @@ function TextField({
           accessibilityHint={error ?? hint}
           secureTextEntry={type === "password" && !isRevealed}
           {...INPUT_PRESETS[type]}
+          {...(onNext && {
+            enterKeyHint: "next",
+            submitBehavior: "submit",
+            onSubmitEditing: onNext,
+          })}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

@@ -41,7 +41,7 @@ const common = {
   englishTag: "EN",
   listSeparator: ", ",
   disclaimer:
-    "Muruna does not give medical diagnoses or treatment advice. Your therapist chooses your exercises; ask them if you have any questions.",
+    "Muruna does not give medical diagnoses or treatment advice. Every program is chosen by the treating therapist.",
   languages: { en: "English", ar: "العربية" },
   exerciseCount_one: "{{count}} exercise",
   exerciseCount_other: "{{count}} exercises",

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { Schemas } from "@/api/types";
+import { MediaImage } from "@/components/media/MediaImage";
+import { SwitchRow } from "@/components/ui/SwitchRow";
+import { Tag } from "@/components/ui/Tag";
+import { radius } from "@/constants/theme";
+import { useSetExerciseSharing } from "@/hooks/exercises/exercise-sharing";
+import { useLanguage } from "@/i18n/language";
+import { pickTranslation } from "@/utils/bilingual";
+
+type ExerciseSharingRowProps = { exercise: Schemas["Exercise"] };
+
+function ExerciseSharingRow({
+  exercise,
+}: ExerciseSharingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const setSharing = useSetExerciseSharing();
+  const name = pickTranslation(
+    { en: exercise.nameEn, ar: exercise.nameAr },
+    useLanguage()
+  );
+
+  return (
+    <SwitchRow
+      leading={
+        <MediaImage url={exercise.thumbnailUrl} style={styles.thumbnail} />
+      }
+      title={name.text}
+      tag={name.isFallback && <Tag label={t("common.englishTag")} />}
+      value={
+        setSharing.isPending ?
+          setSharing.variables.isShared
+        : exercise.clinicShared
+      }
+      onChange={(isShared) =>
+        setSharing.mutate({ exerciseId: exercise.id, isShared })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: { width: 56, height: 42, borderRadius: radius.cell },
+});
+
+export { ExerciseSharingRow };
