@@ -1,3 +1,106 @@
-const today = {};
+const today = {
+  remaining_one: "{{count}} exercise to go",
+  remaining_other: "{{count}} exercises to go",
+  completedOfScheduled_one: "{{completedCount}} of {{count}} exercise done",
+  completedOfScheduled_other: "{{completedCount}} of {{count}} exercises done",
+  rounds: "{{roundCount}} of {{perDay}} today",
+  start: "Start exercises",
+  submit: "Submit today’s feedback",
+  viewProgram: "See your program",
+  messageTherapist: "Message your therapist",
+  nextExercises: "Your next exercises are on {{date}}.",
+  nextExercisesTomorrow: "Your next exercises are tomorrow.",
+  noMoreExercises: "No more exercises are scheduled in this program.",
+  allDone: {
+    title: "All done for today",
+    needsFeedback: "Tell your therapist how it went.",
+    hasFeedback: "Well done.",
+  },
+  noProgram: {
+    title: "Your therapist hasn’t assigned a program yet.",
+    message: "Your exercises will appear here as soon as they do.",
+  },
+  startsLater: {
+    title: "Your program starts on {{date}}",
+    message: "You can look through the exercises before then.",
+  },
+  restDay: "Rest day",
+  ended: {
+    title: "Your program has ended",
+    message: "Its last day was {{date}}. Ask your therapist what comes next.",
+  },
+  week: {
+    day: "{{weekday}}: {{status}}",
+    inactive: "No exercises",
+  },
+  changes: {
+    edited: "Your therapist updated your program",
+    replaced: "You have a new program",
+    showAll: "Show all changes",
+    acknowledge: "Dismiss the program update",
+  },
+  feedback: {
+    title: "How did today go?",
+    yesterdayTitle: "How did yesterday go?",
+    pain: {
+      label: "Pain during the exercises",
+      min: "no pain",
+      max: "the worst pain",
+      missing: "Choose a number for pain first.",
+    },
+    difficulty: {
+      label: "Difficulty",
+      min: "Very easy",
+      max: "Very hard",
+      missing: "Choose a number for difficulty first.",
+    },
+    scaleEnds: "{{min}} is {{minLabel}}, {{max}} is {{maxLabel}}",
+    scoreRequired: "Choose from {{min}} to {{max}}.",
+    comment: "Comment",
+    commentPlaceholder: "Anything your therapist should know",
+    send: "Send feedback",
+  },
+  status: {
+    sent: "Feedback sent",
+    sending: "Sending feedback…",
+    waiting: "Feedback saved",
+    waitingHint: "It will be sent when you’re back online.",
+    scores: "Pain {{pain}} · Difficulty {{difficulty}}",
+    edit: "Edit feedback",
+  },
+  earlierPending:
+    "Your feedback for {{dates}} is saved and waiting to be sent.",
+  refused: {
+    title: "Feedback for {{date}} wasn’t sent",
+    withComment: "{{reason}}\nYour comment was: {{comment}}",
+    resend: "Try again",
+  },
+  yesterday: {
+    title_one: "You did {{count}} exercise yesterday",
+    title_other: "You did {{count}} exercises yesterday",
+    message: "Send feedback so that your therapist knows.",
+  },
+  program: {
+    pdf: "PDF",
+    openPdf: "Print or share as PDF",
+  },
+  item: {
+    therapistNote: "From your therapist",
+    steps: "How to do it",
+    readAloud: "Read aloud",
+    stopReading: "Stop reading",
+    equipment: "You need: {{equipment}}",
+    start: "Start this exercise",
+    repeat: "Do it again",
+    markDone: "Mark as done",
+    markRound: "Mark {{roundNumber}} of {{perDay}} as done",
+    done: "Done today",
+    notScheduled: "Not scheduled today",
+    removed: {
+      title: "This exercise is no longer in your program",
+      message: "Your therapist has just changed the program.",
+    },
+  },
+};
 
 export { today };
