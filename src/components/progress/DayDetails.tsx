@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import type { Schemas } from "@/api/types";
+import { AppText } from "@/components/ui/AppText";
+import { formatDate, joinDetails } from "@/i18n/format";
+import { useLanguage } from "@/i18n/language";
+import type { CalendarDate } from "@/utils/calendar-date";
+import { getDayKind } from "@/utils/progress-figures";
+
+type DayDetailsProps = { day: Schemas["AdherenceDay"]; today: CalendarDate };
+
+/** Everything that the chart shows for `day`, as text. */
+function DayDetails({ day, today }: DayDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { date, completedCount, scheduledCount, pain, difficulty } = day;
+  const kind = getDayKind(day, today);
+
+  return (
+    <View accessible role="status" aria-live="polite" style={styles.details}>
+      <AppText variant="label" weight="semibold" align="center">
+        {formatDate(date, language, "weekday")}
+      </AppText>
+      <AppText variant="caption" color="textMuted" align="center">
+        {joinDetails([
+          kind === "reported" ?
+            t("progress.completed", { completedCount, scheduledCount })
+          : t(`progress.dayKinds.${kind}`),
+          day.hasFeedback && t("today.status.scores", { pain, difficulty }),
+          day.hasProgramChange && t("progress.programChanged"),
+        ])}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ details: { flex: 1 } });
+
+export { DayDetails };
