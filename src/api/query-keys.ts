@@ -30,6 +30,9 @@ const queryKeys = {
   unreadCount: ["unread-count"],
 
   allPrefetchFingerprints: ["prefetch-fingerprint"],
+  pdfFonts: ["pdf-fonts"],
+  pdfImages: (paths: string[]) => ["pdf-images", paths] as const,
+
   prefetchFingerprint: (patientId: string) =>
     ["prefetch-fingerprint", patientId] as const,
 } as const;
