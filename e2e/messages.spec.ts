@@ -10,6 +10,7 @@ import {
   sendNumberedMessages,
 } from "./support/messages";
 import { blockServer, unblockServer } from "./support/network";
+import { restartApp } from "./support/storage";
 
 let therapist;
 let patient;
@@ -105,7 +106,7 @@ test("a photo and a text that were queued before a restart are delivered in orde
   await sendText(page, "First");
   await sendText(page, "Second");
 
-  await page.reload();
+  await restartApp(page);
   await openTab(page, "Messages");
   await unblockServer(page);
 
@@ -122,7 +123,7 @@ test("a draft survives a restart", async ({ openApp }) => {
   const page = await openPatientThread(openApp);
   await fillField(page, "Message", "Half a thought");
 
-  await page.reload();
+  await restartApp(page);
   await openTab(page, "Messages");
 
   await expect(page.getByRole("textbox")).toHaveValue("Half a thought");

@@ -1,5 +1,5 @@
 import { cleanup, configure } from "@testing-library/react-native";
-import { AppState } from "react-native";
+import { AppState, NativeModules } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 import { setHasNetwork } from "@/api/connection";
@@ -13,6 +13,8 @@ import { createFakeDevice } from "./fakes/device";
 import { resetMockServer } from "./mock-server";
 
 setUpTests();
+// The default mock ends a tab transition on a timer, which updates state outside `act`.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockReset();
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {

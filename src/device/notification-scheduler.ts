@@ -35,7 +35,7 @@ function buildTrigger(date: Date): Notifications.NotificationTriggerInput {
   const { CALENDAR, DATE } = Notifications.SchedulableTriggerInputTypes;
   if (Platform.OS === "android")
     return { type: DATE, date, channelId: CHANNEL_ID };
-  // Without a time zone, this iOS-only trigger keeps its local time when the phone changes zone.
+  // On iOS a DATE trigger is a countdown, and scheduling one throws once its date has passed.
   return {
     type: CALENDAR,
     year: date.getFullYear(),

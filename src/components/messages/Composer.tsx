@@ -55,14 +55,17 @@ function Composer({ patientId, onSend }: ComposerProps): ReactElement {
             onPress={() => setIsSourceSheetOpen(true)}
           />
         }
-        <AppTextInput
-          multiline
-          aria-label={t("messages.composer.label")}
-          placeholder={t("messages.composer.label")}
-          value={composer.body}
-          onChangeText={composer.setBody}
-          style={styles.input}
-        />
+        <View style={styles.field}>
+          <AppTextInput
+            multiline
+            hitSlop={6}
+            aria-label={t("messages.composer.label")}
+            placeholder={t("messages.composer.label")}
+            value={composer.body}
+            onChangeText={composer.setBody}
+            style={styles.input}
+          />
+        </View>
         <IconButton
           icon="arrow-up"
           variant="primary"
@@ -100,15 +103,15 @@ const useStyles = createStyles((colors) => ({
   },
   inputRow: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
   spinner: { width: sizes.touchTarget, height: sizes.touchTarget },
-  input: {
+  field: {
     flex: 1,
+    justifyContent: "center",
     minHeight: sizes.touchTarget,
-    maxHeight: 124,
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingVertical: 6,
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.field,
   },
+  input: { maxHeight: 100, paddingVertical: 6, paddingHorizontal: spacing.lg },
 }));
 
 export { Composer };

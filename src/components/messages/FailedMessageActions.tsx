@@ -58,7 +58,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     justifyContent: "flex-end",
-    gap: spacing.xs,
+    columnGap: spacing.lg,
   },
 });
 

@@ -11,6 +11,10 @@ const reminders = {
   privacy: "Reminders never name your program or your exercises.",
   next: "Next reminder",
   noneScheduled: "Reminders start when your program has exercises coming up.",
+  off: {
+    title: "Reminders are off",
+    message: "Turn them on, then choose the times that suit your day.",
+  },
   denied: {
     title: "Notifications are turned off",
     message:

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { NextReminder } from "@/components/reminders/NextReminder";
 import { PermissionDeniedCard } from "@/components/reminders/PermissionDeniedCard";
 import { ReminderTimes } from "@/components/reminders/ReminderTimes";
+import { EmptyState } from "@/components/ui/EmptyState";
 import { ListSection } from "@/components/ui/ListSection";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -38,13 +39,18 @@ function RemindersScreen(): ReactElement {
           onChange={toggleReminders}
         />
       </ListSection>
-      {isEnabled && (
+      {isEnabled ?
         <>
           {hasPermission === true && <NextReminder />}
           {hasPermission === false && <PermissionDeniedCard />}
           <ReminderTimes />
         </>
-      )}
+      : <EmptyState
+          illustration="calendar"
+          title={t("reminders.off.title")}
+          message={t("reminders.off.message")}
+        />
+      }
     </Screen>
   );
 }

@@ -179,7 +179,7 @@ describe("a refused message", () => {
     await pressButton("Remove");
     await pressButton(
       "Remove",
-      within(screen.getByLabelText("Remove this message?"))
+      within(screen.getAllByLabelText("Remove this message?")[0])
     );
 
     expect(await screen.findByText("No messages yet")).toBeOnTheScreen();
