@@ -5,7 +5,7 @@ import { ErrorBoundary } from "react-error-boundary";
 import { RootView } from "@/components/app/RootView";
 import { ConfirmDialogHost } from "@/components/ui/ConfirmDialogHost";
 import { ToastHost } from "@/components/ui/ToastHost";
-import { reportError } from "@/device/error-reporting";
+import { reportError, reportFatalError } from "@/device/error-reporting";
 import { setDevice, type DeviceServices } from "@/device/services";
 import { useStartup } from "@/hooks/app/startup";
 import { useConnectionMonitor } from "@/hooks/sync/connection-monitor";
@@ -36,11 +36,21 @@ function App(): ReactElement {
   );
 }
 
+/** React bypasses the global handler: an uncaught render error would crash with its message. */
+function GuardedApp(): ReactElement {
+  return (
+    <ErrorBoundary fallback={null} onError={reportFatalError}>
+      <App />
+    </ErrorBoundary>
+  );
+}
+
 /** Returns the root component, which runs on `services`. */
 function createApp(services: DeviceServices): ComponentType {
   setDevice(services);
+  services.crashReporter.installHandlers();
   void SplashScreen.preventAutoHideAsync();
-  return App;
+  return GuardedApp;
 }
 
 export { createApp };

@@ -1,5 +1,8 @@
 import type { CrashReporter } from "@/device/crash-reporter";
 
-const crashReporter: CrashReporter = { recordError: console.error };
+const crashReporter: CrashReporter = {
+  installHandlers: () => {},
+  recordError: console.error,
+};
 
 export { crashReporter };

@@ -1,5 +1,5 @@
 function createCrashReporter() {
-  return { recordError: jest.fn() };
+  return { installHandlers: jest.fn(), recordError: jest.fn() };
 }
 
 export { createCrashReporter };
