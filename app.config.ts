@@ -1,15 +1,17 @@
 import type { ExpoConfig } from "expo/config";
 
+import { BLOCKED_PERMISSIONS } from "./native/blocked-permissions";
+import {
+  androidFirebaseFile,
+  hasFirebase,
+  iosFirebaseFile,
+} from "./native/firebase-files";
 import packageJson from "./package.json";
 import englishNativeTexts from "./src/i18n/native/en.json";
 
 const IMAGE_DIRECTORY = "./src/assets/images";
 const permissionTexts = englishNativeTexts.ios;
 
-const iosFirebaseFile = process.env.GOOGLE_SERVICES_PLIST;
-const androidFirebaseFile = process.env.GOOGLE_SERVICES_JSON;
-// Firebase's config plugins fail without both files.
-const hasFirebase = Boolean(iosFirebaseFile && androidFirebaseFile);
 const firebasePlugins: NonNullable<ExpoConfig["plugins"]> = [
   ["@react-native-firebase/app", { ios: { disableSPM: true } }],
   "@react-native-firebase/crashlytics",
@@ -42,13 +44,22 @@ const config: ExpoConfig = {
       monochromeImage: `${IMAGE_DIRECTORY}/monochrome-icon.png`,
       backgroundColor: "#F0A732",
     },
-    blockedPermissions: ["android.permission.SYSTEM_ALERT_WINDOW"],
+    blockedPermissions: BLOCKED_PERMISSIONS,
   },
   extra: { hasFirebase },
   plugins: [
+    // The changes of the first plugin are applied last.
+    "./native/disable-remote-push",
+    "./native/exclude-documents-from-backup",
     [
       "expo-build-properties",
-      { ios: { enableSceneSupport: true, useFrameworks: "static" } },
+      {
+        ios: {
+          enableSceneSupport: true,
+          useFrameworks: "static",
+          forceStaticLinking: hasFirebase ? ["RNFBApp", "RNFBCrashlytics"] : [],
+        },
+      },
     ],
     [
       "expo-splash-screen",
