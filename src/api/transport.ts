@@ -3,6 +3,7 @@ import { ApiError, NetworkError } from "./errors";
 import type { Schemas } from "./types";
 
 const REQUEST_TIMEOUT_MS = 30_000;
+const NO_CONTENT_STATUS = 204;
 const UNAVAILABLE_STATUSES = [502, 503, 504];
 
 type ApiResult<Data> = {
@@ -10,6 +11,23 @@ type ApiResult<Data> = {
   error?: Schemas["Error"];
   response: Response;
 };
+
+/** Rejects when the connection drops at any point, whereas `fetch` resolves on the headers. */
+async function fetchWholeResponse(
+  request: Request,
+  signal: AbortSignal
+): Promise<Response> {
+  const response = await fetch(request, { signal });
+  const { status, headers } = response;
+  const body = await response.text();
+  // On Android, expo/fetch resolves with the part of the body that arrived; parsing that throws.
+  if (
+    status !== NO_CONTENT_STATUS &&
+    headers.get("Content-Type")?.startsWith("application/json")
+  )
+    JSON.parse(body);
+  return new Response(body || null, { status, headers });
+}
 
 /** Sends `request` with a timeout, and records whether the server was reachable. */
 async function sendRequest(request: Request): Promise<Response> {
@@ -19,7 +37,7 @@ async function sendRequest(request: Request): Promise<Response> {
   ]);
   let response: Response;
   try {
-    response = await fetch(request, { signal });
+    response = await fetchWholeResponse(request, signal);
   } catch (error) {
     if (request.signal.aborted) throw error;
     setIsServerReachable(false);

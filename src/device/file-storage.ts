@@ -62,7 +62,7 @@ const fileStorage: FileStorage = {
 
   async downloadFile(url, path) {
     // Android streams into the destination, so a failed download leaves a partial file there.
-    const partialFile = new File(Paths.cache, getFile(path).name);
+    const partialFile = new File(Paths.cache, path.replaceAll("/", "-"));
     await File.downloadFileAsync(url, partialFile, { idempotent: true });
     await partialFile.move(prepareFile(path), { overwrite: true });
   },
@@ -91,4 +91,4 @@ const fileStorage: FileStorage = {
 };
 
 export type { FileStorage, UploadRequest, UploadResponse };
-export { fileStorage, getFile };
+export { fileStorage, getFile, prepareFile };

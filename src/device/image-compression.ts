@@ -14,14 +14,21 @@ async function compressImage(
 ): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
   // The decoded size has the EXIF orientation applied; the picker's may not.
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   if (Math.max(width, height) > maxPixels) {
     context.resize(
       width > height ? { width: maxPixels } : { height: maxPixels }
     );
   }
   const image = await context.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const result = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: JPEG_QUALITY,
+  });
+  // A decoded photo takes up to 200 MB of native memory until the garbage collector runs.
+  for (const nativeObject of [context, original, image]) nativeObject.release();
+  return result;
 }
 
 export { compressImage };

@@ -1,6 +1,7 @@
 import * as ImagePicker from "expo-image-picker";
 
 import { LIMITS } from "@/constants/limits";
+import { getNativeErrorCode } from "@/utils/native-error";
 
 type PickRequest = {
   kind: "image" | "video";
@@ -14,24 +15,36 @@ type MediaPicker = {
   pickMedia: (request: PickRequest) => Promise<PickedMedia[] | "denied">;
 };
 
+const ANDROID_DENIAL_CODE = "ERR_USER_REJECTED_PERMISSIONS";
+
+async function launchCamera(
+  options: ImagePicker.ImagePickerOptions
+): Promise<ImagePicker.ImagePickerResult | "denied"> {
+  const { granted } = await ImagePicker.requestCameraPermissionsAsync();
+  if (!granted) return "denied";
+  try {
+    return await ImagePicker.launchCameraAsync(options);
+  } catch (error) {
+    // Up to Android 9, launching the camera also asks for the storage permission.
+    if (getNativeErrorCode(error) === ANDROID_DENIAL_CODE) return "denied";
+    throw error;
+  }
+}
+
 const mediaPicker: MediaPicker = {
   async pickMedia({ kind, source, maxCount = 1 }) {
     // The system's photo picker needs no permission on either platform.
-    if (source === "camera") {
-      const { granted } = await ImagePicker.requestCameraPermissionsAsync();
-      if (!granted) return "denied";
-    }
     const launchPicker =
-      source === "camera" ?
-        ImagePicker.launchCameraAsync
-      : ImagePicker.launchImageLibraryAsync;
-    const { assets } = await launchPicker({
+      source === "camera" ? launchCamera : ImagePicker.launchImageLibraryAsync;
+    const result = await launchPicker({
       mediaTypes: kind === "image" ? "images" : "videos",
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
+      orderedSelection: true,
       videoMaxDuration: LIMITS.videoSeconds,
     });
-    return (assets ?? []).map(({ uri, duration }) => ({
+    if (result === "denied") return result;
+    return (result.assets ?? []).map(({ uri, duration }) => ({
       uri,
       durationMs: duration ?? null,
     }));
