@@ -1,3 +1,56 @@
-const pdf = {};
+const pdf = {
+  preview: "معاينة ملف PDF",
+  pageNumber: "صفحة {{number}} من {{total}}",
+  pageCount_zero: "لا صفحات",
+  pageCount_one: "صفحة واحدة",
+  pageCount_two: "صفحتان",
+  pageCount_few: "{{count}} صفحات",
+  pageCount_many: "{{count}} صفحة",
+  pageCount_other: "{{count}} صفحة",
+  exportError: "تعذّر إنشاء ملف PDF. يُرجى المحاولة مرة أخرى.",
+  missingImages: "تعذّر تنزيل بعض الصور، لذا لن تظهر في الملف.",
+  options: {
+    language: "اللغة",
+    bothLanguages: "اللغتان معًا",
+    bothLanguagesHint: "العربية والإنجليزية جنبًا إلى جنب",
+    largePrint: "خط كبير",
+    checkGrid: "جدول أسبوعي",
+    paper: "حجم الورق",
+    selection: "{{name}}: {{value}}",
+  },
+  papers: {
+    a4: { name: "A4", size: "210 × 297 مم" },
+    letter: { name: "Letter", size: "8.5 × 11 بوصة" },
+  },
+  program: {
+    title: "البرنامج بصيغة PDF",
+    documentType: "برنامج التمارين المنزلية",
+    patient: "المريض",
+    start: "تاريخ البدء",
+    end: "تاريخ الانتهاء",
+    archived: "توقف العمل به منذ",
+    version: "الإصدار",
+    draft: "مسودة",
+    note: "من معالجك",
+  },
+  checkGrid: {
+    title: "جدول المتابعة الأسبوعي",
+    hint: "ضع علامة في مربع كلما أدّيت التمرين.",
+    weekOf: "بداية الأسبوع:",
+    pain: "الألم، من 0 إلى 10",
+  },
+  progress: {
+    documentType: "تقرير التقدم",
+    birthDate: "تاريخ الميلاد",
+    periodAdherence: "الالتزام",
+    feedbackDays: "أيام التقييم",
+    averagePain: "متوسط الألم",
+    averageDifficulty: "متوسط الصعوبة",
+    outOf: "من {{total}}",
+    gap: "الفراغ يوم بلا تمارين مستحقة.",
+    exercises: "الإنجاز حسب التمرين",
+    omittedExercises: "خارج القائمة: {{exercises}} من الأقل تكرارًا في الجدول.",
+  },
+};
 
 export { pdf };

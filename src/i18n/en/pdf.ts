@@ -1,3 +1,52 @@
-const pdf = {};
+const pdf = {
+  preview: "PDF preview",
+  pageNumber: "Page {{number}} of {{total}}",
+  pageCount_one: "{{count}} page",
+  pageCount_other: "{{count}} pages",
+  exportError: "The PDF couldn’t be made. Please try again.",
+  missingImages: "Some pictures couldn’t be downloaded, so they’re left out.",
+  options: {
+    language: "Language",
+    bothLanguages: "Both languages",
+    bothLanguagesHint: "English and Arabic, side by side",
+    largePrint: "Large print",
+    checkGrid: "Checklist",
+    paper: "Paper size",
+    selection: "{{name}}: {{value}}",
+  },
+  papers: {
+    a4: { name: "A4", size: "210 × 297 mm" },
+    letter: { name: "Letter", size: "8.5 × 11 in" },
+  },
+  program: {
+    title: "Program PDF",
+    documentType: "Home exercise program",
+    patient: "Patient",
+    start: "Start date",
+    end: "End date",
+    archived: "No longer in use since",
+    version: "Version",
+    draft: "Draft",
+    note: "From your therapist",
+  },
+  checkGrid: {
+    title: "Weekly checklist",
+    hint: "Mark one box each time you do the exercise.",
+    weekOf: "Week of:",
+    pain: "Pain, from 0 to 10",
+  },
+  progress: {
+    documentType: "Progress report",
+    birthDate: "Date of birth",
+    periodAdherence: "Adherence",
+    feedbackDays: "Days with feedback",
+    averagePain: "Average pain",
+    averageDifficulty: "Average difficulty",
+    outOf: "of {{total}}",
+    gap: "A gap is a day with nothing due.",
+    exercises: "Completion by exercise",
+    omittedExercises: "Not listed: {{exercises}}, scheduled least often.",
+  },
+};
 
 export { pdf };
