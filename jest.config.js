@@ -23,6 +23,11 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
       "^@test/(.*)$": "<rootDir>/test/$1",
+      // Metro bundles these packages' sources. In their CommonJS builds, Babel finds no worklets.
+      "^react-native-draggable-flatlist$":
+        "react-native-draggable-flatlist/src",
+      "^react-native-gesture-handler/ReanimatedSwipeable$":
+        "react-native-gesture-handler/src/components/ReanimatedSwipeable",
     },
     setupFiles: [
       "react-native-gesture-handler/jestSetup.js",

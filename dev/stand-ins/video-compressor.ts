@@ -1,5 +1,8 @@
 import type { VideoCompressor } from "@/device/video-compressor";
 
-const videoCompressor: VideoCompressor = {};
+/** Passes the video on unchanged. */
+const videoCompressor: VideoCompressor = {
+  compressVideo: async (uri) => uri,
+};
 
 export { videoCompressor };

@@ -31,4 +31,9 @@ async function openPatientDetail(openApp, therapist, patient, options?) {
   return page;
 }
 
-export { createTemplate, editProgram, openPatientDetail };
+async function fetchPrograms(therapist, patient) {
+  return (await callApi(therapist, `GET /programs?patient=${patient.id}`))
+    .results;
+}
+
+export { createTemplate, editProgram, fetchPrograms, openPatientDetail };

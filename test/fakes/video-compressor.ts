@@ -1,5 +1,5 @@
 function createVideoCompressor() {
-  return {};
+  return { compressVideo: jest.fn(async (uri) => `${uri}.compressed`) };
 }
 
 export { createVideoCompressor };

@@ -1,17 +1,15 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Schemas } from "@/api/types";
 import { PatientPickerSheet } from "@/components/programs/PatientPickerSheet";
 import { Button } from "@/components/ui/Button";
 import {
-  draftActions,
   useIsExerciseInDraft,
   useOpenDraft,
 } from "@/context/program-draft-store";
-import { useToggleDraftExercise } from "@/hooks/builder/draft-exercises";
+import { useExerciseSelection } from "@/hooks/builder/exercise-selection";
 import { useShowBuilder } from "@/hooks/builder/start-program";
-import { createBlankDraft, type DraftPatient } from "@/utils/program-draft";
 
 /** The footer of Exercise detail. With no open draft, it asks for the patient and opens one. */
 function AddToProgramButton({
@@ -21,16 +19,9 @@ function AddToProgramButton({
 }): ReactElement {
   const { t } = useTranslation();
   const showBuilder = useShowBuilder();
-  const toggleDraftExercise = useToggleDraftExercise();
+  const { toggleExercise, patientPicker } = useExerciseSelection();
   const patientName = useOpenDraft(({ patient }) => patient.name);
   const isInDraft = useIsExerciseInDraft(exercise.id);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const hasOpenDraft = patientName !== undefined;
-
-  function addForPatient(patient: DraftPatient): void {
-    draftActions.openDraft(createBlankDraft(patient));
-    toggleDraftExercise(exercise);
-  }
 
   return (
     <>
@@ -40,11 +31,9 @@ function AddToProgramButton({
         label={t(
           isInDraft ? "builder.removeFromProgram" : "builder.addToProgram"
         )}
-        onPress={() =>
-          hasOpenDraft ? toggleDraftExercise(exercise) : setIsPickerOpen(true)
-        }
+        onPress={() => toggleExercise(exercise)}
       />
-      {hasOpenDraft && (
+      {patientName !== undefined && (
         <Button
           variant="text"
           size="small"
@@ -53,12 +42,7 @@ function AddToProgramButton({
           onPress={showBuilder}
         />
       )}
-      {isPickerOpen && (
-        <PatientPickerSheet
-          onSelect={addForPatient}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
+      {patientPicker && <PatientPickerSheet {...patientPicker} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import type { Schemas } from "@/api/types";
+import { useAvailableImageUrls } from "@/hooks/media/available-images";
 import { useMediaUri } from "@/hooks/media/media-uri";
 
 import { ImagePager } from "./ImagePager";
@@ -14,7 +15,8 @@ function ExerciseMedia({
   exercise,
   isPaused,
 }: ExerciseMediaProps): ReactElement | null {
-  const { imageUrls, mediaKeys, source } = exercise;
+  const { mediaKeys, source } = exercise;
+  const imageUrls = useAvailableImageUrls(exercise);
   const videoUri = useMediaUri(exercise.videoUrl);
 
   if (mediaKeys.length === 0) return null;

@@ -11,10 +11,11 @@ import { MediaImage } from "./MediaImage";
 /** Fills its parent with one of `urls` at a time. The buttons wrap around at both ends. */
 function ImagePager({ urls }: { urls: string[] }): ReactElement {
   const { t } = useTranslation();
-  const [index, setIndex] = useState(0);
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const index = Math.min(selectedIndex, urls.length - 1);
 
   function moveIndex(offset: number): void {
-    setIndex((index + offset + urls.length) % urls.length);
+    setSelectedIndex((index + offset + urls.length) % urls.length);
   }
 
   return (

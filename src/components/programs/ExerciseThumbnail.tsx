@@ -6,15 +6,20 @@ import { Icon } from "@/components/ui/Icon";
 import { radius } from "@/constants/theme";
 import { createStyles } from "@/hooks/theme/styles";
 
-type ExerciseThumbnailProps = { url: string | null; width?: DimensionValue };
+type ExerciseThumbnailProps = {
+  url: string | null;
+  width?: DimensionValue;
+  borderRadius?: number;
+};
 
 /** A 4:3 thumbnail, or an icon for an exercise without media. */
 function ExerciseThumbnail({
   url,
   width = 80,
+  borderRadius = radius.cell,
 }: ExerciseThumbnailProps): ReactElement {
   const styles = useStyles();
-  const frame = { width, aspectRatio: 4 / 3, borderRadius: radius.cell };
+  const frame = { width, aspectRatio: 4 / 3, borderRadius };
 
   if (url) return <MediaImage url={url} style={frame} />;
   return (

@@ -12,8 +12,8 @@ import type { Schemas } from "@/api/types";
 
 type CatalogExercise = Schemas["CatalogExercise"];
 
-// The catalog is large and seldom changes, but the signatures of its media URLs expire.
-const REFETCH_INTERVAL_MS = 5 * 60_000;
+// The catalog is large and seldom changes, but its signed media URLs expire after 30 minutes.
+const REFETCH_INTERVAL_MS = 10 * 60_000;
 
 function fetchCatalog(signal: AbortSignal): Promise<CatalogExercise[]> {
   return fetchAllCursorPages((cursor) =>

@@ -34,7 +34,7 @@ function useSetExerciseSharing(): UseMutationResult<
     mutationFn: setExerciseSharing,
     onSuccess: () =>
       queryClient.invalidateQueries({ queryKey: queryKeys.exercises }),
-    onError: showErrorToast,
+    onError: (error) => showErrorToast(error),
   });
 }
 

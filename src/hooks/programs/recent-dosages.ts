@@ -1,4 +1,8 @@
-import { useQuery, type UseQueryResult } from "@tanstack/react-query";
+import {
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from "@tanstack/react-query";
 
 import { getApi } from "@/api/client";
 import { fetchAllPages } from "@/api/pagination";
@@ -21,12 +25,16 @@ function fetchRecentDosages(signal: AbortSignal): Promise<ExerciseDosage[]> {
   );
 }
 
-/** The dosage that the therapist last gave each exercise, latest first. */
-function useRecentDosages(): UseQueryResult<ExerciseDosage[]> {
-  return useQuery({
+function getRecentDosagesOptions(): UseQueryOptions<ExerciseDosage[]> {
+  return {
     queryKey: queryKeys.recentDosages,
     queryFn: ({ signal }) => fetchRecentDosages(signal),
-  });
+  };
 }
 
-export { useRecentDosages };
+/** The dosage that the therapist last gave each exercise, latest first. */
+function useRecentDosages(): UseQueryResult<ExerciseDosage[]> {
+  return useQuery(getRecentDosagesOptions());
+}
+
+export { getRecentDosagesOptions, useRecentDosages };

@@ -84,9 +84,9 @@ function useTemplateActions(template: Template): TemplateActions {
   }
 
   return {
-    shareTemplate: () => shareTemplate(false),
-    unshareTemplate,
-    deleteTemplate,
+    shareTemplate: () => void shareTemplate(false),
+    unshareTemplate: () => void unshareTemplate(),
+    deleteTemplate: () => void deleteTemplate(),
   };
 }
 

@@ -1,3 +1,46 @@
-const exerciseEditor = {};
+const exerciseEditor = {
+  editTitle: "تعديل التمرين",
+  fields: {
+    nameEn: "الاسم بالإنجليزية",
+    nameAr: "الاسم بالعربية",
+    instructionsEn: "التعليمات بالإنجليزية",
+    instructionsAr: "التعليمات بالعربية",
+    instructionsHint: "اكتب كل خطوة في سطر.",
+    bodyRegion: "منطقة الجسم",
+    chooseRegion: "اختر",
+  },
+  media: {
+    title: "وضّح الحركة",
+    limits: "فيديو واحد لا يتجاوز 60 ثانية، أو حتى 4 صور.",
+    add: { video: "إضافة فيديو", image: "إضافة صور" },
+    camera: { video: "تصوير فيديو", image: "التقاط صورة" },
+    library: { video: "اختيار فيديو", image: "اختيار صور" },
+    removeVideo: "إزالة الفيديو",
+    removeImage: "إزالة الصورة {{position}}",
+    preparing: { video: "جارٍ ضغط الفيديو", image: "جارٍ تجهيز الصور" },
+  },
+  usage_zero: "غير مستخدم في أي برنامج نشط.",
+  usage_one: "مستخدم في برنامج نشط واحد. ستظهر تعديلاتك للمريض فورًا.",
+  usage_two: "مستخدم في برنامجين نشطين. ستظهر تعديلاتك للمريضين فورًا.",
+  usage_few: "مستخدم في {{count}} برامج نشطة. ستظهر تعديلاتك للمرضى فورًا.",
+  usage_many: "مستخدم في {{count}} برنامجًا نشطًا. ستظهر تعديلاتك للمرضى فورًا.",
+  usage_other: "مستخدم في {{count}} برنامج نشط. ستظهر تعديلاتك للمرضى فورًا.",
+  save: "حفظ التمرين",
+  saved: "حُفظ التمرين",
+  uploading: "جارٍ الرفع",
+  errors: {
+    noRegion: "اختر منطقة الجسم.",
+    videoTooLong: "مدة هذا الفيديو {{seconds}} ث، والحدّ الأقصى 60 ثانية.",
+    unreadableMedia: "تعذّر تجهيز هذا الملف. أعد المحاولة أو اختر ملفًا آخر.",
+  },
+  draft: {
+    title: "لم يُرفع بعد",
+    kept: "حُفظ مسودةً على هذا الهاتف ضمن «تماريني».",
+    localOnly: "محفوظ على هذا الهاتف فقط.",
+    discard: "تجاهل المسودة",
+    discardTitle: "هل تريد تجاهل هذه المسودة؟",
+    discardMessage: "نصها ووسائطها موجودة على هذا الهاتف فقط.",
+  },
+};
 
 export { exerciseEditor };

@@ -1,6 +1,35 @@
-// PLACEHOLDER
-function ExercisePickerScreen(): null {
-  return null;
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DraftBar } from "@/components/builder/DraftBar";
+import { LanguageToggle } from "@/components/library/LanguageToggle";
+import { LibraryBrowser } from "@/components/library/LibraryBrowser";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { useLibrarySearchState } from "@/hooks/exercises/library-search-state";
+
+function ExercisePickerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const searchState = useLibrarySearchState();
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t("builder.addExercises")}
+          actions={
+            <LanguageToggle
+              value={searchState.language}
+              onChange={searchState.setLanguage}
+            />
+          }
+        />
+      }
+    >
+      <LibraryBrowser searchState={searchState} />
+      <DraftBar />
+    </Screen>
+  );
 }
 
 export { ExercisePickerScreen };

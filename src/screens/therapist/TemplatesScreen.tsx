@@ -1,6 +1,78 @@
-// PLACEHOLDER
-function TemplatesScreen(): null {
-  return null;
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet } from "react-native";
+
+import { TemplateCard } from "@/components/templates/TemplateCard";
+import { TemplateSheets } from "@/components/templates/TemplateSheets";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { QueryView } from "@/components/ui/QueryView";
+import { Screen } from "@/components/ui/Screen";
+import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { SkeletonList } from "@/components/ui/SkeletonList";
+import { spacing } from "@/constants/theme";
+import { useTemplates } from "@/hooks/programs/templates";
+import type { ScreenProps } from "@/navigation/routes";
+
+function TemplatesScreen({
+  navigation,
+}: ScreenProps<"Templates">): ReactElement {
+  const { t } = useTranslation();
+  const templatesQuery = useTemplates();
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedTemplate = templatesQuery.data?.find(
+    ({ id }) => id === selectedId
+  );
+
+  const emptyState = (
+    <EmptyState
+      illustration="program"
+      title={t("templates.empty.title")}
+      message={t("templates.empty.message")}
+      action={{
+        label: t("templates.empty.action"),
+        onPress: () =>
+          navigation.popTo("TherapistTabs", { screen: "Patients" }),
+      }}
+    />
+  );
+
+  return (
+    <Screen header={<ScreenHeader title={t("templates.title")} />}>
+      <QueryView
+        query={templatesQuery}
+        skeleton={<SkeletonList leading="thumbnail" style={styles.content} />}
+      >
+        {(templates) => (
+          <FlatList
+            data={templates}
+            renderItem={({ item }) => (
+              <TemplateCard
+                template={item}
+                onPress={() => setSelectedId(item.id)}
+              />
+            )}
+            ListEmptyComponent={emptyState}
+            contentContainerStyle={styles.content}
+          />
+        )}
+      </QueryView>
+      {selectedTemplate && (
+        <TemplateSheets
+          template={selectedTemplate}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.gutter,
+    paddingTop: spacing.xs,
+  },
+});
 
 export { TemplatesScreen };

@@ -2,17 +2,22 @@ import { act, screen } from "@testing-library/react-native";
 
 import { draftActions, getOpenDraft } from "@/context/program-draft-store";
 import { pressButton } from "@test/controls";
-import { buildExercise, buildTherapistUser } from "@test/factories";
+import {
+  buildExercise,
+  buildPatient,
+  buildTherapistUser,
+  THERAPIST_ID,
+} from "@test/factories";
 import { buildPage, mockRoute } from "@test/mock-server";
 import { buildDraft, buildDraftItem } from "@test/program-factories";
 import { renderApp } from "@test/render-app";
 
 const exercise = buildExercise();
 
-async function renderExerciseDetail({ recentDosages = [] } = {}) {
-  mockRoute("GET /exercises/{id}", exercise);
+async function renderExerciseDetail({ recentDosages = [], overrides } = {}) {
+  mockRoute("GET /exercises/{id}", { ...exercise, ...overrides });
   mockRoute("GET /recent-dosages", buildPage(recentDosages));
-  mockRoute("GET /patient-summaries", buildPage([buildPatientSummary()]));
+  mockRoute("GET /patient-summaries", buildPage([buildPatient()]));
   await renderApp({
     user: buildTherapistUser(),
     route: "ExerciseDetail",
@@ -69,4 +74,32 @@ it("removes an exercise that the open draft has", async () => {
   await pressButton("Remove from program");
 
   expect(getOpenDraft().items).toEqual([]);
+});
+
+it("shows the instructions in both languages", async () => {
+  await renderExerciseDetail();
+
+  expect(await screen.findByText("Lift your hips.")).toBeOnTheScreen();
+  expect(screen.getByText("ارفع حوضك.")).toBeOnTheScreen();
+});
+
+it("does not offer to edit a built-in exercise", async () => {
+  await renderExerciseDetail();
+
+  await screen.findByRole("button", { name: "Duplicate & edit" });
+  expect(screen.queryByRole("button", { name: "Edit" })).toBeNull();
+});
+
+it("deletes an own exercise after a confirmation", async () => {
+  const requests = mockRoute("DELETE /exercises/{id}");
+  await renderExerciseDetail({
+    overrides: { source: "custom", ownerId: THERAPIST_ID },
+  });
+  await pressButton("More actions");
+  await pressButton(/Delete exercise/);
+
+  await pressButton("Delete");
+
+  await screen.findByText("Exercise deleted");
+  expect(requests).toHaveLength(1);
 });
