@@ -14,6 +14,14 @@ async function enableReminders(page, t) {
   await page.getByText(t("reminders.addTime")).waitFor();
 }
 
+captureScreen("reminders-offer", async ({ openApp, t }) => {
+  const page = await openApp(await signInToDemo("layla"));
+  await page
+    .getByRole("button", { name: t("reminders.offer.accept") })
+    .scrollIntoViewIfNeeded();
+  return page;
+});
+
 captureScreen("reminders-off", openReminders);
 
 captureScreen("reminders-on", async ({ openApp, t }) => {

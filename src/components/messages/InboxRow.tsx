@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { parseISO } from "date-fns/parseISO";
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -15,6 +15,7 @@ import { UserText } from "@/components/ui/UserText";
 import { maxFontScales, spacing } from "@/constants/theme";
 import { useUser } from "@/context/user-context";
 import { useQueuedMessages } from "@/hooks/messages/thread-rows";
+import { i18n } from "@/i18n";
 import {
   formatDate,
   formatRelativeDay,
@@ -27,6 +28,7 @@ import {
   countDaysBetween,
   toCalendarDate,
 } from "@/utils/calendar-date";
+import type { QueuedMessage } from "@/utils/thread-rows";
 
 type InboxRowProps = { thread: Schemas["Thread"]; today: CalendarDate };
 
@@ -42,6 +44,24 @@ function formatSentAt(
   return formatDate(instant, language, ageInDays < 365 ? "short" : "long");
 }
 
+function getStatusTag(
+  queuedMessages: QueuedMessage[],
+  patientStatus: Schemas["PatientStatus"]
+): ComponentProps<typeof Tag> | null {
+  if (queuedMessages.some(({ errorCode }) => errorCode !== null)) {
+    return {
+      label: i18n.t("outbox.status.failed"),
+      tone: "danger",
+      icon: "circle-exclamation",
+    };
+  }
+  if (queuedMessages.length > 0)
+    return { label: i18n.t("messages.inbox.queued"), icon: "clock" };
+  if (patientStatus === "archived")
+    return { label: i18n.t("messages.inbox.archived"), icon: "box-archive" };
+  return null;
+}
+
 function InboxRow({ thread, today }: InboxRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -55,18 +75,7 @@ function InboxRow({ thread, today }: InboxRowProps): ReactElement {
   const preview = lastMessage.body.replace(/\s+/g, " ") || t("messages.photo");
   const previewColor = isUnread ? "text" : "textMuted";
   const sentAt = formatSentAt(lastMessage.sentAt, language, today);
-  const tag =
-    queuedMessages.some(({ errorCode }) => errorCode !== null) ?
-      ({
-        label: t("outbox.status.failed"),
-        tone: "danger",
-        icon: "circle-exclamation",
-      } as const)
-    : queuedMessages.length > 0 ?
-      { label: t("messages.inbox.queued"), icon: "clock" }
-    : patientStatus === "archived" ?
-      { label: t("messages.inbox.archived"), icon: "box-archive" }
-    : null;
+  const tag = getStatusTag(queuedMessages, patientStatus);
 
   return (
     <Card

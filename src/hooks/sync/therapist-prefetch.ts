@@ -8,8 +8,10 @@ import { useEffect, useMemo, useState } from "react";
 import { useConnectionStatus } from "@/api/connection";
 import { useIsForeground } from "@/hooks/app/foreground";
 import { getExerciseCatalogOptions } from "@/hooks/exercises/catalog";
+import { getFavoriteIdsOptions } from "@/hooks/exercises/favorites";
 import { useThreads } from "@/hooks/messages/threads";
 import { usePatientSummaries } from "@/hooks/patients/patient-summaries";
+import { getRecentDosagesOptions } from "@/hooks/programs/recent-dosages";
 
 import { listCachedImageUrls, prefetchCaseload } from "./caseload-prefetch";
 import { useMediaDownloads } from "./media-downloads";
@@ -67,6 +69,8 @@ function useCaseloadPrefetch(): string[] | undefined {
 function useTherapistPrefetch(): void {
   const caseloadImageUrls = useCaseloadPrefetch();
   const catalog = useOfflineCopy(getExerciseCatalogOptions());
+  useOfflineCopy(getFavoriteIdsOptions());
+  useOfflineCopy(getRecentDosagesOptions());
 
   const mediaUrls = useMemo(() => {
     if (!caseloadImageUrls || !catalog) return undefined;

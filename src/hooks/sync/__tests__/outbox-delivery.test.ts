@@ -1,7 +1,7 @@
 import { QueryObserver } from "@tanstack/react-query";
 
 import { queryKeys } from "@/api/query-keys";
-import { getOutbox } from "@/context/outbox-store";
+import { getOutbox, getOutboxStore } from "@/context/outbox-store";
 import { closeDatabase } from "@/db/account-database";
 import { getDevice } from "@/device/services";
 import { getAdherenceOptions } from "@/hooks/feedback/adherence";
@@ -230,6 +230,20 @@ describe("sign-out", () => {
       ]);
     }
   );
+});
+
+it("caches a delivered message before it leaves the outbox", async () => {
+  enqueuePayloads(account, buildMessagePayload("first"));
+  let historyAtRemoval;
+  getOutboxStore(account).subscribe(() => {
+    historyAtRemoval = account.queryClient.getQueryData(
+      queryKeys.messages(PATIENT_ID)
+    );
+  });
+
+  await runDelivery(account);
+
+  expect(historyAtRemoval.messages).toMatchObject([{ id: "first" }]);
 });
 
 describe("delivered feedback", () => {

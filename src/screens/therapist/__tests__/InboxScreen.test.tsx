@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
 import { navigationRef } from "@/navigation/navigation-ref";
-import { pressButton } from "@test/controls";
+import { fillField, pressButton } from "@test/controls";
 import {
+  buildPatient,
   buildTherapistUser,
   PATIENT_ID,
   PATIENT_USER_ID,
@@ -12,7 +13,7 @@ import {
   buildMessage,
   buildThread,
 } from "@test/message-factories";
-import { buildPage, mockRoute } from "@test/mock-server";
+import { buildErrorResponse, buildPage, mockRoute } from "@test/mock-server";
 import { renderApp } from "@test/render-app";
 
 function openInbox(...threads) {
@@ -62,6 +63,24 @@ it("opens a thread in the patient's Messages tab", async () => {
     name: "PatientDetail",
     params: { patientId: PATIENT_ID, tab: "messages" },
   });
+});
+
+it("flags a thread that has a refused message", async () => {
+  mockRoute("GET /patients/{id}", buildPatient());
+  mockRoute(
+    "POST /patients/{id}/messages",
+    buildErrorResponse(409, "patient_archived")
+  );
+  await openInbox(buildThread());
+
+  await pressButton(/^Sam Test/);
+  await fillField("Message", "See you on Monday");
+  await pressButton("Send");
+  await pressButton("Back");
+
+  expect(
+    await screen.findByRole("button", { name: /^Sam Test · Not sent/ })
+  ).toBeOnTheScreen();
 });
 
 it("leads to the patients when there is no thread", async () => {
