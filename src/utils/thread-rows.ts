@@ -110,11 +110,5 @@ function buildThreadRows(
   return addSeparatorDates(messages.sort(compareMessages)).reverse();
 }
 
-export type {
-  Attachment,
-  MessageState,
-  QueuedMessage,
-  ThreadMessage,
-  ThreadRow,
-};
+export type { Attachment, QueuedMessage, ThreadMessage, ThreadRow };
 export { buildThreadRows };
