@@ -4,6 +4,7 @@ import { sendScores } from "./support/feedback-sheet";
 import { expect, test } from "./support/fixtures";
 import { blockServer } from "./support/network";
 import { assignProgram } from "./support/programs";
+import { restartApp } from "./support/storage";
 
 let therapist;
 let patient;
@@ -51,7 +52,7 @@ test("the player resumes paused after a restart without a connection", async ({
   await expect(page.getByRole("timer")).toContainText("4:5");
   await blockServer(page);
 
-  await page.reload();
+  await restartApp(page);
   await pressButton(page, "Resume Glute bridge");
 
   await expect(page.getByRole("timer")).toHaveText("HoldPaused5:00");

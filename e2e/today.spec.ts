@@ -4,6 +4,7 @@ import { sendScores } from "./support/feedback-sheet";
 import { expect, test } from "./support/fixtures";
 import { blockServer, stallRequests, unblockServer } from "./support/network";
 import { assignProgram } from "./support/programs";
+import { restartApp } from "./support/storage";
 
 let therapist;
 let patient;
@@ -73,7 +74,7 @@ test("queued feedback survives a restart and is stored once", async ({
   await submitFeedback(page);
   await expect(page.getByText("Feedback saved")).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await expect(page.getByText("Feedback saved")).toBeVisible();
   await unblockServer(page);
 
@@ -90,7 +91,7 @@ test("a launch shows the cached Today and its checks while no request is answere
   await getCheckbox(page, "Glute bridge").click();
   await stallRequests(page, "/**");
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(getCheckbox(page, "Glute bridge")).toBeChecked();
 });
@@ -100,7 +101,7 @@ test("an unsent comment survives a restart", async ({ openApp }) => {
   await pressButton(page, "Submit today’s feedback");
   await fillField(page, "Comment", "Sore after the stairs");
 
-  await page.reload();
+  await restartApp(page);
   await pressButton(page, "Submit today’s feedback");
 
   await expect(page.getByRole("textbox", { name: "Comment" })).toHaveValue(

@@ -4,7 +4,7 @@ import {
   signInToDemo,
 } from "../support/accounts";
 import { openTab, pressButton } from "../support/controls";
-import { stallRequests } from "../support/network";
+import { failRequests, stallRequests } from "../support/network";
 import { waitForText } from "../support/patient-screens";
 import { captureScreen } from "../support/screen-capture";
 
@@ -12,7 +12,7 @@ async function openDemoProgress({ openApp, t }, name) {
   const page = await openApp(await signInToDemo("maryam"), {
     // The demo data is shared, so its pain flags must stay.
     beforeLaunch: (newPage) =>
-      stallRequests(newPage, "/patients/*/feedback/review"),
+      failRequests(newPage, "/patients/*/feedback/review"),
   });
   await pressButton(page, name);
   await openTab(page, t("patients.tabs.progress"));

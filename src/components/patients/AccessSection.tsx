@@ -76,7 +76,7 @@ function AccessSection({ patient }: AccessSectionProps): ReactElement {
           title={t("patients.profile.recover")}
           subtitle={t("patients.profile.recoverHint")}
           isDisabled={reissueMutation.isPending}
-          onPress={recoverAccess}
+          onPress={() => void recoverAccess()}
         />
       }
     </ListSection>

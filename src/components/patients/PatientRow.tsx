@@ -57,7 +57,7 @@ const PatientRow = memo(function PatientRow({
           />
         </View>
       : <Tag
-          label={t(`patients.groups.${status}`)}
+          label={t(`patients.statuses.${status}`)}
           tone={status === "invited" ? "info" : "neutral"}
           icon={status === "invited" ? "envelope" : "box-archive"}
         />

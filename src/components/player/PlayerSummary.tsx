@@ -32,8 +32,8 @@ function PlayerSummary({
     if (!isToday && checklist.isFeedbackOutdated)
       return t("player.summary.closed");
     if (checklist.rows.length === 0) return t("player.itemEdited");
-    if (!isComplete)
-      return t("today.remaining", {
+    if (isToday && !isComplete)
+      return t("player.summary.remaining", {
         count: getRemainingItems(checklist).length,
       });
     return t(
@@ -57,7 +57,7 @@ function PlayerSummary({
       }
     >
       <EmptyState
-        illustration={isComplete ? "done" : "rest"}
+        illustration={isComplete ? "done" : "exercise"}
         title={t(
           isComplete ? "player.summary.allDone" : "player.summary.roundDone"
         )}

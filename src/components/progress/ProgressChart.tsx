@@ -60,7 +60,7 @@ function ProgressChart({ adherence }: ProgressChartProps): ReactElement | null {
             <PlotFrame tickLabels={["100%", "50%", "0%"]} height={116}>
               <AdherencePlot days={days} selectedDate={day.date} />
             </PlotFrame>
-            <AppText variant="caption" weight="medium">
+            <AppText variant="caption" weight="medium" style={styles.painTitle}>
               {t("progress.pain")}
             </AppText>
             <PlotFrame tickLabels={["10", "0"]} height={64}>
@@ -109,6 +109,7 @@ const useStyles = createStyles((colors) => ({
     justifyContent: "space-between",
   },
   plots: { pointerEvents: "none" },
+  painTitle: { marginTop: spacing.sm },
   dates: { paddingStart: AXIS_WIDTH },
   selection: {
     flexDirection: "row",

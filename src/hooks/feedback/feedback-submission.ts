@@ -27,9 +27,11 @@ function useFeedbackSubmission(date: CalendarDate): FeedbackSubmission | null {
   const { feedback } = useDailyFeedback(date);
   const enqueueFeedback = useEnqueueFeedback();
 
-  // A past date keeps the revision that its checks were made against.
+  // Checks keep their own revision once their date has passed or has nothing scheduled any more.
   const checklist =
-    isToday ? currentChecklist : (storedChecklist ?? currentChecklist);
+    isToday && currentChecklist?.rows.length ?
+      currentChecklist
+    : (storedChecklist ?? currentChecklist);
   if (!checklist) return null;
 
   // New scores alone keep the entry's revision and completed items.

@@ -12,12 +12,12 @@ import { reconcileSession } from "@/utils/player/reconciliation";
 import {
   createSession,
   findFinishedItem,
-  type PlayerActionType,
   reduceSession,
 } from "@/utils/player/reducer";
 import {
   type CurrentItem,
   isSessionExpired,
+  type PlayerActionType,
   type PlayerSession,
 } from "@/utils/player/session";
 

@@ -6,10 +6,11 @@ const patients = {
   groups: {
     all: "الكل",
     toReview: "للمراجعة",
-    invited: "مدعو",
-    archived: "مؤرشف",
+    invited: "المدعوون",
+    archived: "الأرشيف",
     others: "بقية المرضى",
   },
+  statuses: { invited: "مدعو", archived: "مؤرشف" },
   flags: {
     painToday: "الألم {{pain}} اليوم",
     painYesterday: "الألم {{pain}} أمس",
@@ -94,7 +95,7 @@ const patients = {
     textInstructions: "افتح تطبيق مرونة، واضغط «لديّ رمز دعوة»، ثم أدخل:",
     textExpiry:
       "يُستخدم الرمز مرة واحدة وتنتهي صلاحيته في {{date}}. ويمكنك أيضًا فتح هذا الرابط على هاتفك:",
-    born: "تاريخ الميلاد {{date}}",
+    born: "مواليد {{date}}",
     added: "أُضيف",
     code: "رمز الدعوة",
     qrCode: "رمز الاستجابة السريعة للدعوة",

@@ -10,6 +10,7 @@ const patients = {
     archived: "Archived",
     others: "Everyone else",
   },
+  statuses: { invited: "Invited", archived: "Archived" },
   flags: {
     painToday: "Pain {{pain}} today",
     painYesterday: "Pain {{pain}} yesterday",

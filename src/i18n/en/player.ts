@@ -35,6 +35,8 @@ const player = {
   summary: {
     allDone: "All exercises done",
     roundDone: "That’s all for now",
+    remaining_one: "{{count}} exercise is left for later today.",
+    remaining_other: "{{count}} exercises are left for later today.",
     closed:
       "That day has ended and its feedback was already sent, so it can no longer be changed.",
     giveFeedback: "Give feedback",

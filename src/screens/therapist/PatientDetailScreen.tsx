@@ -36,7 +36,7 @@ function PatientDetailScreen({
       <ScreenHeader
         title={name}
         subtitle={
-          status === "active" ? undefined : t(`patients.groups.${status}`)
+          status === "active" ? undefined : t(`patients.statuses.${status}`)
         }
         actions={
           status === "invited" ?

@@ -3,6 +3,7 @@ import type { Checklist } from "@/utils/checklist";
 import {
   type Countdown,
   getRemainingMs,
+  type PlayerActionType,
   type PlayerSession,
   type SessionItem,
   toSessionItem,
@@ -17,22 +18,11 @@ import {
   stepBack,
 } from "./transitions";
 
-/** `interrupt` reports that a countdown ran while the patient could not see it. */
-type PlayerActionType =
-  | "start"
-  | "finishSet"
-  | "back"
-  | "skip"
-  | "tick"
-  | "pause"
-  | "resume"
-  | "interrupt"
-  | "skipRest";
-
 type PlayerAction = { type: PlayerActionType; now: number };
 
 /** A later tick means that the app was suspended or that the clock was changed. */
 const MAX_TICK_DELAY_MS = 3000;
+const DOUBLE_TAP_INTERVAL_MS = 1000;
 
 /** Starts at the item `firstItemId`, or else at the first item that is not completed. */
 function createSession(
@@ -48,6 +38,7 @@ function createSession(
     phase: "ready",
     countdown: null,
     isItemEdited: false,
+    lastActionType: null,
     updatedAt: now,
   };
   const itemIndex = session.items.findIndex(({ id }) => id === firstItemId);
@@ -83,6 +74,17 @@ function applyTick(
   return now >= endsAt ? finishCountdown(session, item, endsAt) : session;
 }
 
+/** The second tap would otherwise count a set of the next item. */
+function isDoubleTap(
+  { lastActionType, updatedAt }: PlayerSession,
+  now: number
+): boolean {
+  return (
+    lastActionType === "finishSet" &&
+    Math.abs(now - updatedAt) < DOUBLE_TAP_INTERVAL_MS
+  );
+}
+
 function applyAction(
   session: PlayerSession,
   item: SessionItem,
@@ -93,7 +95,8 @@ function applyAction(
     case "start":
       return phase === "ready" ? startPreparation(session, now) : session;
     case "finishSet":
-      return phase === "reps" ? finishSet(session, item, now) : session;
+      if (phase !== "reps" || isDoubleTap(session, now)) return session;
+      return finishSet(session, item, now);
     case "back":
       return canStepBack(session, item) ? stepBack(session, item) : session;
     case "skip":
@@ -132,7 +135,7 @@ function reduceSession(
   const item = session.items[session.itemIndex];
   const nextSession = item ? applyAction(session, item, action) : session;
   return nextSession === session ? session : (
-      { ...nextSession, updatedAt: action.now }
+      { ...nextSession, lastActionType: action.type, updatedAt: action.now }
     );
 }
 
@@ -147,5 +150,4 @@ function findFinishedItem(
   );
 }
 
-export type { PlayerActionType };
 export { createSession, findFinishedItem, isResting, reduceSession };

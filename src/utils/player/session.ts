@@ -18,6 +18,18 @@ type Phase =
   | "switchSides"
   | "finished";
 
+/** `interrupt` reports that a countdown ran while the patient could not see it. */
+type PlayerActionType =
+  | "start"
+  | "finishSet"
+  | "back"
+  | "skip"
+  | "tick"
+  | "pause"
+  | "resume"
+  | "interrupt"
+  | "skipRest";
+
 /** Times are epoch milliseconds. */
 type Countdown =
   | { status: "running"; durationMs: number; endsAt: number }
@@ -51,6 +63,8 @@ type PlayerSession = {
   countdown: Countdown | null;
   /** True from an edit of the current item until the next phase. */
   isItemEdited: boolean;
+  /** The action that last changed the session, at `updatedAt`. */
+  lastActionType: PlayerActionType | null;
   updatedAt: number;
 };
 
@@ -113,7 +127,14 @@ function isSessionExpired(session: PlayerSession, now: number): boolean {
   );
 }
 
-export type { Countdown, CurrentItem, Phase, PlayerSession, SessionItem };
+export type {
+  Countdown,
+  CurrentItem,
+  Phase,
+  PlayerActionType,
+  PlayerSession,
+  SessionItem,
+};
 export {
   countSets,
   getCurrentSide,

@@ -138,13 +138,16 @@ describe("finishing exercises", () => {
     await pressButton("Skip this exercise");
     await pressButton("Set done");
 
-    expect(screen.getByText("1 exercise to go")).toBeOnTheScreen();
+    expect(
+      screen.getByText("1 exercise is left for later today.")
+    ).toBeOnTheScreen();
   });
 
   it("opens the feedback sheet after the day's last round", async () => {
     await openPlayer(SINGLE_SET_ITEMS);
 
     await pressButton("Set done");
+    await advanceSeconds(2);
     await pressButton("Set done");
 
     expect(screen.getByText("How did today go?")).toBeOnTheScreen();

@@ -161,6 +161,22 @@ describe("the feedback sheet", () => {
     expect(requests[0].body.date).toBe("2027-01-08");
   });
 
+  it("keeps its checks when a program with a later start arrives while it is open", async () => {
+    const requests = await renderToday();
+    await toggleItem("Leg raise");
+    await openSheet();
+    await publishPrograms([
+      buildKneeProgram({ id: "new", startDate: "2027-01-11" }),
+    ]);
+
+    await sendScores();
+
+    expect(requests[0].body).toMatchObject({
+      programId: "program",
+      completedItemIds: ["leg-raise"],
+    });
+  });
+
   it("saves the feedback for later when offline", async () => {
     await renderToday();
     await act(async () => setHasNetwork(false));

@@ -1,4 +1,9 @@
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import {
+  fireEventAsync,
+  screen,
+  waitFor,
+  within,
+} from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { Platform } from "react-native";
 
@@ -150,7 +155,10 @@ describe("a pending code", () => {
     );
 
     await pressButton("Revoke");
-    await pressButton("Revoke");
+    await pressButton(
+      "Revoke",
+      within(screen.getByLabelText("Revoke this code?"))
+    );
     await screen.findByText("This code was revoked");
 
     expect(requests).toHaveLength(1);

@@ -1,3 +1,4 @@
+/** @jest-environment ./test/skia-environment.js */
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { navigationRef } from "@/navigation/navigation-ref";
@@ -11,6 +12,8 @@ import {
   buildPatientSummary,
 } from "@test/progress-factories";
 import { renderApp } from "@test/render-app";
+
+jest.mock("@/screens/therapist/ProgressPdfScreen");
 
 const HIGH_PAIN_ENTRY = buildFeedback({
   id: "high-pain",

@@ -99,6 +99,15 @@ describe("an exercise without a hold", () => {
     ).toBe(1);
   });
 
+  it("counts no set of the next item on a double tap", () => {
+    const session = applyActions(buildSession([SINGLE_SET_ITEM, {}]), [
+      "finishSet",
+      30_000,
+    ]);
+
+    expect(applyActions(session, ["finishSet", 30_300])).toBe(session);
+  });
+
   it("switches sides after the sets of the first side", () => {
     const session = buildSession([{ sets: 1, side: "both" }]);
 
