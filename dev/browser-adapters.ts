@@ -7,9 +7,11 @@ function adaptBrowser(): void {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
 
-  // On a phone, a multiline input starts one line high and grows with its text.
   const styleSheet = new CSSStyleSheet();
-  styleSheet.replaceSync("textarea { field-sizing: content }");
+  // On a phone, a multiline input starts one line high and grows with its text.
+  styleSheet.insertRule("textarea { field-sizing: content }");
+  // Chromium clips a placeholder to the font's descent, which cuts off the dots of Arabic letters.
+  styleSheet.insertRule("input::placeholder { overflow: visible }");
   document.adoptedStyleSheets.push(styleSheet);
 
   // A reload stands for a cold start, which opens the first screen unless a join link caused it.
