@@ -75,7 +75,7 @@ captureScreen("reset-confirmation", async ({ openApp, t }) => {
 
 captureScreen("profile-setup", async ({ openApp, t }) => {
   const page = await openApp(await signUp());
-  await page.getByText(t("account.profile.setupTitle")).waitFor();
+  await fillField(page, t("account.profile.name"), "مريم العتيبي");
   return page;
 });
 

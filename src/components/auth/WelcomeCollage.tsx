@@ -21,8 +21,8 @@ function WelcomeCollage(): ReactElement {
   return (
     <View aria-hidden style={styles.collage}>
       <View style={[styles.row, styles.tallRow]}>
-        <View style={[styles.tile, styles.playTile]}>
-          <Icon name="circle-play" size={56} color="onAccent" />
+        <View style={[styles.tile, styles.messagesTile]}>
+          <Icon name="comments" size={40} color="onAccent" />
         </View>
         <View style={[styles.tile, styles.wideTile]}>
           <Image {...imageProps} source={kneeExtensionImage} />
@@ -56,7 +56,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.mediaBackground,
   },
   wideTile: { flex: 2 },
-  playTile: { borderColor: colors.accent, backgroundColor: colors.accent },
+  messagesTile: { borderColor: colors.accent, backgroundColor: colors.accent },
   progressTile: {
     borderColor: colors.infoSubtle,
     backgroundColor: colors.infoSubtle,

@@ -18,11 +18,13 @@ function ProfileCard(): ReactElement {
 
   return (
     <Card style={styles.card}>
-      <Avatar name={displayName} size={56} tone="accent" />
+      <Avatar name={displayName} size={52} tone="accent" />
       <View style={styles.details}>
-        <UserText variant="heading">{displayName}</UserText>
+        <UserText weight="semibold" numberOfLines={3}>
+          {displayName}
+        </UserText>
         {profile && (
-          <UserText variant="label" color="textMuted">
+          <UserText variant="label" color="textMuted" numberOfLines={2}>
             {profile.profession}
           </UserText>
         )}

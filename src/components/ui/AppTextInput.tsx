@@ -5,9 +5,14 @@ import {
   type Ref,
   useContext,
 } from "react";
-import { TextInput, type TextInputProps } from "react-native";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 
-import { fontFamilies, fontSizes, maxFontScales } from "@/constants/theme";
+import {
+  fontFamilies,
+  fontSizes,
+  lineHeightRatios,
+  maxFontScales,
+} from "@/constants/theme";
 import { IsInsideSheetContext } from "@/context/sheet-context";
 import { useColors } from "@/hooks/theme/colors";
 import { createStyles } from "@/hooks/theme/styles";
@@ -36,6 +41,13 @@ function AppTextInput({
   const Input = useContext(IsInsideSheetContext) ? SheetTextInput : TextInput;
   const writingDirection =
     direction ?? getTextDirection(inputProps.value ?? "", layoutDirection);
+  const fontSize = StyleSheet.flatten(style)?.fontSize ?? fontSizes.body;
+  // The font's own line height cuts off the dots under Arabic letters.
+  const needsLineHeight = inputProps.multiline || writingDirection === "rtl";
+  const lineHeight =
+    needsLineHeight ?
+      Math.round(fontSize * lineHeightRatios[writingDirection])
+    : undefined;
 
   return (
     <Input
@@ -45,7 +57,11 @@ function AppTextInput({
       {...inputProps}
       style={[
         styles.input,
-        { writingDirection, textAlign: getStartEdge(writingDirection) },
+        {
+          lineHeight,
+          writingDirection,
+          textAlign: getStartEdge(writingDirection),
+        },
         style,
       ]}
     />

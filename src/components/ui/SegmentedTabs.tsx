@@ -62,6 +62,8 @@ function SegmentedTabs<Value extends string | number>({
               >
                 {option.label}
               </UserText>
+            </View>
+            <View style={styles.badge}>
               <CountBadge count={option.badgeCount ?? 0} />
             </View>
           </SpringPressable>
@@ -95,6 +97,7 @@ const useStyles = createStyles((colors) => ({
   },
   selectedSegment: { backgroundColor: colors.raised },
   label: { flexShrink: 1 },
+  badge: { position: "absolute", top: -spacing.sm, end: -spacing.xs },
 }));
 
 export { SegmentedTabs };

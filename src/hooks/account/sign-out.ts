@@ -6,6 +6,7 @@ import { useExerciseDrafts } from "@/context/exercise-draft-store";
 import { useHasOpenDraft } from "@/context/program-draft-store";
 import { useUser } from "@/context/user-context";
 import { useUnsentCount } from "@/hooks/sync/outbox";
+import { formatCode } from "@/utils/codes";
 import { isolateLeftToRight } from "@/utils/text-direction";
 
 /** Returns a function that signs out after a confirmation that names what would be lost. */
@@ -24,7 +25,7 @@ function useSignOut(): () => Promise<void> {
       hasDrafts && t("account.signOut.drafts"),
       username &&
         t("account.signOut.signInId", {
-          signInId: isolateLeftToRight(username),
+          signInId: isolateLeftToRight(formatCode(username)),
         }),
     ];
     const isConfirmed = await requestConfirmation({

@@ -52,7 +52,7 @@ it("interpolates the same parameters in both languages", () => {
   );
 });
 
-it("has no English text in Arabic apart from acronyms and the language name", () => {
+it("has no English text in Arabic apart from acronyms, a language and a paper size", () => {
   const latinEntries = arabicEntries.filter(
     ({ text }) =>
       /[a-z]{2}/.test(text.replace(/\{\{.*?\}\}/g, "")) &&
@@ -60,6 +60,6 @@ it("has no English text in Arabic apart from acronyms and the language name", ()
   );
 
   expect(new Set(latinEntries.map(({ text }) => text))).toEqual(
-    new Set(["English"])
+    new Set(["English", "Letter"])
   );
 });

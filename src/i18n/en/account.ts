@@ -67,7 +67,7 @@ const account = {
     title: "Sign out?",
     message:
       "Your data will be removed from this phone. It stays in your account.",
-    signInId: "To sign in again, use your sign-in ID: {{signInId}}",
+    signInId: "To sign in again, use your sign-in ID:\n{{signInId}}",
     unsent_one:
       "{{count}} message or feedback entry hasn’t been sent and will be lost.",
     unsent_other:

@@ -17,6 +17,10 @@ import { renderApp } from "@test/render-app";
 
 const PASSWORD = "correct-horse";
 
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 it("switches Welcome to Arabic without a restart", async () => {
   await renderApp();
 

@@ -1,4 +1,8 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import {
+  fireEvent,
+  fireEventAsync,
+  screen,
+} from "@testing-library/react-native";
 
 import { getTokens } from "@/api/tokens";
 import { getDevice } from "@/device/services";
@@ -7,9 +11,15 @@ import {
   buildPatientUser,
   buildTherapistUser,
   buildTokens,
+  PATIENT_USER_ID,
   THERAPIST_ID,
 } from "@test/factories";
 import { buildErrorResponse, mockRoute } from "@test/mock-server";
+import {
+  enqueuePayloads,
+  forceSignOut,
+  openSignedInAccount,
+} from "@test/outbox";
 import { renderApp } from "@test/render-app";
 
 function renderPatientSettings() {
@@ -54,6 +64,22 @@ describe("Settings", () => {
     await screen.findByText(/isn’t allowed/);
     expect(
       await screen.findByRole("switch", { checked: true })
+    ).toBeOnTheScreen();
+  });
+
+  it("warns about unsent feedback before signing out", async () => {
+    const account = await openSignedInAccount(PATIENT_USER_ID);
+    enqueuePayloads(account, {
+      kind: "feedback",
+      request: { id: "queued", date: "2020-01-02", completedItemIds: [] },
+    });
+    await forceSignOut(account);
+    await renderPatientSettings();
+
+    fireEvent.press(screen.getByRole("button", { name: "Sign out" }));
+
+    expect(
+      screen.getByText(/1 message or feedback entry hasn’t been sent/)
     ).toBeOnTheScreen();
   });
 
