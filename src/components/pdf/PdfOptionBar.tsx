@@ -24,7 +24,7 @@ function PdfOptionBar({ children }: { children: ReactNode }): ReactElement {
 const useStyles = createStyles((colors) => ({
   bar: {
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.sm,
+    paddingVertical: spacing.sm,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },

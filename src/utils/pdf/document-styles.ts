@@ -56,8 +56,8 @@ h1, h2, strong, th { font-weight: 600; }
   .page { margin: ${PREVIEW_MARGIN}px; border-radius: 8px; background: white; box-shadow: 0 2px 12px rgba(0, 0, 0, 0.16); }
 }
 
-footer { margin-top: 8px; padding-top: 8px; border-top: 1px solid ${colors.border}; font-size: max(10px, 0.58rem); color: ${colors.textMuted}; }
-footer div { display: flex; justify-content: space-between; gap: 24px; }
+footer { margin-top: 8px; padding-top: 8px; border-top: 1px solid ${colors.border}; font-size: max(10px, 0.5rem); color: ${colors.textMuted}; }
+footer div { display: flex; justify-content: space-between; gap: 12px; }
 .page-number { flex: none; min-width: 8em; text-align: end; white-space: nowrap; color: ${colors.text}; }
 
 .letterhead { display: flex; justify-content: space-between; align-items: flex-end; gap: 32px; padding-bottom: 10px; border-bottom: 3px solid ${colors.accent}; font-size: min(1rem, 16px); }

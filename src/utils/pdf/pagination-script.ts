@@ -6,7 +6,7 @@ type PaginatedDocument = { html: string; pageCount: number };
  * expo-print runs no script on Android, and WebKit neither repeats footers nor counts pages.
  *
  * A block that does not fit moves to the next page. Only a block taller than a page is split,
- * inside its `data-splittable` elements; its other content repeats on the next page.
+ * inside its `data-splittable` elements; the style sheet decides what else its `.continuation` repeats.
  *
  * This is a string because Hermes keeps no source text of functions.
  */
@@ -49,7 +49,9 @@ function findOverflowRange(container, limit) {
   if (height > MAX_UNSPLIT_CHILD_HEIGHT && limit - top > MIN_FRAGMENT_HEIGHT) {
     range = findFirstCharacterBelow(child, limit);
   } else {
-    range.setStartBefore(child);
+    // The last row of a long list takes the row before it to the next page.
+    const isWidow = child === container.lastElementChild && container.childElementCount > 2;
+    range.setStartBefore(isWidow ? child.previousElementSibling : child);
   }
   range.setEndAfter(container.lastElementChild);
   return range;

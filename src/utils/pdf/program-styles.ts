@@ -20,7 +20,7 @@ article h2 + h2 { grid-area: second-heading; }
 .instructions { display: contents; }
 .steps { grid-area: steps; }
 .steps + .steps { grid-area: second-steps; }
-.step { position: relative; padding-inline-start: 1.6em; }
+.step { position: relative; padding-inline-start: 1.9em; }
 .step + .step { margin-top: 4px; }
 .step-number { position: absolute; inset-inline-start: 0; font-weight: 600; white-space: nowrap; color: ${colors.accentText}; }
 
@@ -29,7 +29,8 @@ header .note { margin-top: 14px; }
 .note .label { justify-content: space-between; font-weight: 600; color: ${colors.info}; }
 .note p + p { margin-top: 4px; }
 
-.continuation .images, .continuation .dosage { display: none; }
+.continuation .images, .continuation .dosage, header.continuation > :not(.note) { display: none; }
+article.continuation h2, article.continuation h2 span { overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
 
 .check-grid > h2, .check-grid > .label { display: flex; justify-content: space-between; }
 table { width: 100%; margin-top: 10px; border-collapse: collapse; table-layout: fixed; font-size: min(1rem, 18px); }
@@ -77,10 +78,11 @@ article {
 const LARGE_BILINGUAL_LAYOUT = `
 html { font-size: 16pt; }
 article {
-  --image-width: 200px;
+  --image-width: 192px;
   grid-template: "heading second-heading" "images images" "dosage second-dosage" "steps second-steps" "note note" / 1fr 1fr;
 }
 h2 { font-size: 1.1rem; }
+article .step p[dir], .step-number, .detail { line-height: 1.38; }
 .images { justify-content: center; margin-bottom: 10px; }
 .dosage { align-self: stretch; margin-bottom: 10px; }
 `;

@@ -1,8 +1,9 @@
 import type { Schemas } from "@/api/types";
 import { i18n } from "@/i18n";
 import { formatDate } from "@/i18n/format";
-import { getDirection, type Language } from "@/i18n/language";
+import type { Language } from "@/i18n/language";
 import { getDayKind } from "@/utils/progress-figures";
+import { getTextDirection } from "@/utils/text-direction";
 
 import { html, type Html, type HtmlValue } from "./html";
 
@@ -13,6 +14,7 @@ type Plot = { top: number; bottom: number; maxValue: number; unit: string };
 const CHART_WIDTH = 700;
 const CHART_HEIGHT = 262;
 const AXIS_WIDTH = 40;
+const AXIS_LABEL_X = 16;
 const MAX_BAR_WIDTH = 36;
 const DATE_LABEL_COUNT = 7;
 const ADHERENCE_PLOT: Plot = { top: 8, bottom: 138, maxValue: 100, unit: "%" };
@@ -22,14 +24,23 @@ function getY({ top, bottom, maxValue }: Plot, value: number): number {
   return bottom - ((bottom - top) * value) / maxValue;
 }
 
+/** The style sheet mirrors `.chart-label` around its own origin, which is its center. */
+function renderLabel(text: string, x: number, y: number): Html {
+  return html`
+    <g transform="translate(${x} ${y})">
+      <g class="chart-label"
+        ><text direction="${getTextDirection(text)}">${text}</text></g
+      >
+    </g>
+  `;
+}
+
 function renderAxis(plot: Plot): Html[] {
   return [0, plot.maxValue / 2, plot.maxValue].map((value) => {
     const y = getY(plot, value);
     return html`
       <path class="gridline" d="M${AXIS_WIDTH} ${y}H${CHART_WIDTH}" />
-      <text x="${AXIS_WIDTH - 6}" y="${y + 4}" text-anchor="end"
-        >${value}${plot.unit}</text
-      >
+      ${renderLabel(`${value}${plot.unit}`, AXIS_LABEL_X, y + 4)}
     `;
   });
 }
@@ -96,13 +107,7 @@ function renderDateLabels(columns: Column[], language: Language): Html[] {
     .map(
       ({ day, x }) => html`
         <path class="tick" d="M${x} ${PAIN_PLOT.bottom}v5" />
-        <text
-          x="${x}"
-          y="${CHART_HEIGHT - 6}"
-          text-anchor="middle"
-          direction="${getDirection(language)}"
-          >${formatDate(day.date, language, "short")}</text
-        >
+        ${renderLabel(formatDate(day.date, language, "short"), x, CHART_HEIGHT - 6)}
       `
     );
 }
@@ -133,6 +138,7 @@ function renderLegend(language: Language): Html {
 
 /** Renders daily adherence above daily pain. The style sheet mirrors it in Arabic. */
 function renderProgressChart(days: Day[], language: Language): Html {
+  const painTitle = i18n.getFixedT(language)("progress.pain");
   const width = (CHART_WIDTH - AXIS_WIDTH) / days.length;
   const columns = days.map((day, index) => ({
     day,
@@ -147,9 +153,9 @@ function renderProgressChart(days: Day[], language: Language): Html {
     >
       ${renderAxis(ADHERENCE_PLOT)} ${renderAxis(PAIN_PLOT)}
       ${columns.map(renderProgramChange)}
-      <text class="plot-title" y="${PAIN_PLOT.top - 12}">
-        ${i18n.getFixedT(language)("progress.pain")}
-      </text>
+      <g class="plot-title">
+        ${renderLabel(painTitle, AXIS_LABEL_X, PAIN_PLOT.top - 12)}
+      </g>
       ${columns.map((column) => renderAdherenceMark(column, days.at(-1)?.date))}
       ${columns.map((column, index) => renderPainMark(column, days[index - 1]?.pain ?? null))}
       ${renderDateLabels(columns, language)}
