@@ -31,15 +31,18 @@ async function openBuilder(openApp, buttonName) {
   return page;
 }
 
-async function dragElement(locator, { x, y }) {
+/** Holds the pointer down on `locator`. The returned function moves it by an offset and releases it. */
+async function holdPointer(locator) {
   const { mouse } = locator.page();
   await locator.hover();
-  const box = await locator.boundingBox();
+  const { x, y, width, height } = await locator.boundingBox();
   await mouse.down();
-  await mouse.move(box.x + box.width / 2 + x, box.y + box.height / 2 + y, {
-    steps: 30,
-  });
-  await mouse.up();
+  return async (offsetX, offsetY) => {
+    await mouse.move(x + width / 2 + offsetX, y + height / 2 + offsetY, {
+      steps: 100,
+    });
+    await mouse.up();
+  };
 }
 
 test("an assigned program reaches the patient's Today without a refresh", async ({
@@ -132,11 +135,14 @@ test("assigning again after a lost response creates no duplicate", async ({
 test("dragging an item's handle reorders it", async ({ openApp }) => {
   await assignProgram(therapist, patient);
   const page = await openBuilder(openApp, "Edit program");
+  const handle = page.getByLabel("Reorder Straight leg raise");
+  const dragPointer = await holdPointer(handle);
+  // A lifted row is scaled up.
+  await expect
+    .poll(async () => (await handle.boundingBox()).width)
+    .toBeGreaterThan(44);
 
-  await dragElement(page.getByLabel("Reorder Straight leg raise"), {
-    x: 0,
-    y: 190,
-  });
+  await dragPointer(0, 190);
 
   await expect(page.getByLabel(/^Reorder/).first()).toHaveAccessibleName(
     "Reorder Glute bridge"
@@ -147,8 +153,9 @@ test("dragging an item's handle reorders it", async ({ openApp }) => {
 test("swiping an item removes it", async ({ openApp }) => {
   await assignProgram(therapist, patient);
   const page = await openBuilder(openApp, "Edit program");
+  const dragPointer = await holdPointer(page.getByText("Per day").first());
 
-  await dragElement(page.getByText("Per day").first(), { x: -250, y: 0 });
+  await dragPointer(-250, 0);
 
   await expect(page.getByText("Removed Straight leg raise")).toBeVisible();
   await expect(page.getByLabel(/^Reorder/)).toHaveCount(3);

@@ -1,4 +1,5 @@
-import { cleanup, configure } from "@testing-library/react-native";
+import { notifyManager } from "@tanstack/react-query";
+import { act, cleanup, configure } from "@testing-library/react-native";
 import { AppState, NativeModules } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
@@ -15,6 +16,8 @@ import { resetMockServer } from "./mock-server";
 setUpTests();
 // The default mock ends a tab transition on a timer, which updates state outside `act`.
 NativeModules.NativeAnimatedModule.startAnimatingNode.mockReset();
+// A response can arrive between two steps of a test.
+notifyManager.setNotifyFunction((notifyObserver) => void act(notifyObserver));
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {

@@ -82,7 +82,7 @@ function BuilderFooter({
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: "row", gap: spacing.md },
-  button: { flex: 1 },
+  button: { flex: 1, paddingHorizontal: spacing.sm },
 });
 
 export { BuilderFooter };

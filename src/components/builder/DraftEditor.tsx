@@ -7,6 +7,7 @@ import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { SkeletonList } from "@/components/ui/SkeletonList";
 import { spacing } from "@/constants/theme";
+import { useOpenDraft } from "@/context/program-draft-store";
 import { showToast } from "@/context/toast-store";
 import { getDraftItems } from "@/hooks/builder/draft-items";
 import { useDraftSubmission } from "@/hooks/builder/draft-submission";
@@ -30,6 +31,7 @@ function DraftEditor({ patientId }: { patientId: string }): ReactElement {
   const [isSideSheetDismissed, setIsSideSheetDismissed] = useState(false);
   const recipientQuery = usePatientWithPrograms(patientId);
   const recipient = recipientQuery.data;
+  const hasItems = useOpenDraft(({ items }) => items.length > 0);
 
   function revealFirstError(): void {
     const items = getDraftItems();
@@ -53,7 +55,8 @@ function DraftEditor({ patientId }: { patientId: string }): ReactElement {
         />
       }
       footer={
-        recipient && (
+        recipient &&
+        hasItems && (
           <BuilderFooter
             activeProgram={recipient.activeProgram}
             pendingMode={pendingMode}

@@ -32,6 +32,9 @@ type DraftItemCardProps = {
 
 const DOSAGE_FIELDS: DosageField[] = ["sets", "reps", "holdSec", "perDay"];
 
+/** Long enough for a scroll that starts on the handle to cancel the press. */
+const DRAG_DELAY_MS = 120;
+
 /** One row of the builder. It subscribes to its own item, so typing renders no other row. */
 function DraftItemCard({
   itemId,
@@ -85,7 +88,8 @@ function DraftItemCard({
           <Pressable
             role="button"
             aria-label={t("builder.item.reorder", { name })}
-            onPressIn={onDragStart}
+            delayLongPress={DRAG_DELAY_MS}
+            onLongPress={onDragStart}
             onPress={() => onOpenOptions(itemId)}
             style={styles.dragHandle}
           >
@@ -123,7 +127,7 @@ function DraftItemCard({
 const useStyles = createStyles((colors) => ({
   card: { gap: spacing.sm, marginHorizontal: spacing.gutter },
   draggedCard: { borderColor: colors.accent },
-  header: { flexDirection: "row" },
+  header: { flexDirection: "row", marginEnd: -spacing.sm },
   summary: {
     flex: 1,
     flexDirection: "row",

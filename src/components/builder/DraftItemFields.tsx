@@ -57,6 +57,7 @@ function DraftItemFields({ itemId }: { itemId: string }): ReactElement | null {
         multiline
         isOptional
         label={t("builder.item.note")}
+        placeholder={t("builder.item.notePlaceholder")}
         value={item.note}
         onChangeText={(note) => draftActions.updateItem(itemId, { note })}
         error={errors.note}

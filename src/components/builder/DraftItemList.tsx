@@ -1,7 +1,13 @@
-import { useCallback, type ReactElement, type RefObject } from "react";
+import {
+  useCallback,
+  useState,
+  type ReactElement,
+  type RefObject,
+} from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 import DraggableFlatList, {
   ScaleDecorator,
+  type DragEndParams,
   type RenderItemParams,
 } from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
@@ -22,12 +28,8 @@ type DraftItemListProps = {
   onOpenOptions: (itemId: string) => void;
 };
 
-/** Vertical travel before the list's drag gesture starts, which leaves room for scrolls and swipes. */
-const DRAG_ACTIVATION_DISTANCE = 20;
-
-function moveDraggedItem({ from, to }: { from: number; to: number }): void {
-  if (from !== to) draftActions.moveItem(from, to);
-}
+/** The list's pan gesture must lose to scrolls and swipes, except while a row is lifted. */
+const PAN_ACTIVATION_DISTANCES = { idle: 100, dragging: 1 };
 
 function DraftItemList({
   listRef,
@@ -36,6 +38,18 @@ function DraftItemList({
   onOpenOptions,
 }: DraftItemListProps): ReactElement {
   const itemIds = useOpenDraft(({ items }) => items.map(({ id }) => id)) ?? [];
+
+  const [isDragging, setIsDragging] = useState(false);
+
+  function beginDrag(): void {
+    Keyboard.dismiss();
+    setIsDragging(true);
+  }
+
+  function endDrag({ from, to }: DragEndParams<string>): void {
+    setIsDragging(false);
+    if (from !== to) draftActions.moveItem(from, to);
+  }
 
   const renderItem = useCallback(
     ({ item: itemId, drag, isActive }: RenderItemParams<string>) => (
@@ -69,9 +83,11 @@ function DraftItemList({
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={EmptyDraft}
-        activationDistance={DRAG_ACTIVATION_DISTANCE}
-        onDragBegin={() => Keyboard.dismiss()}
-        onDragEnd={moveDraggedItem}
+        activationDistance={
+          PAN_ACTIVATION_DISTANCES[isDragging ? "dragging" : "idle"]
+        }
+        onDragBegin={beginDrag}
+        onDragEnd={endDrag}
         onScrollToIndexFailed={({ index, averageItemLength }) =>
           listRef.current?.scrollToOffset({ offset: index * averageItemLength })
         }

@@ -10,6 +10,7 @@ import {
   fontSizes,
   maxFontScales,
   sizes,
+  spacing,
 } from "@/constants/theme";
 import { draftActions } from "@/context/program-draft-store";
 import { useDirection } from "@/i18n/language";
@@ -39,7 +40,12 @@ function DraftTitleInput({
           accessibilityHint={error}
           value={title}
           placeholder={defaultTitle}
-          onChangeText={(text) => draftActions.updateDraft({ title: text })}
+          onChangeText={(text) =>
+            draftActions.updateDraft({ title: text.replaceAll("\n", " ") })
+          }
+          multiline
+          scrollEnabled={false}
+          submitBehavior="blurAndSubmit"
           enterKeyHint="done"
           maxFontSizeMultiplier={maxFontScales.compact}
           style={[styles.input, { textAlign: getStartEdge(direction) }]}
@@ -57,10 +63,12 @@ function DraftTitleInput({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", marginEnd: -spacing.md },
   input: {
     flex: 1,
     minHeight: sizes.touchTarget,
+    paddingTop: 7,
+    paddingBottom: 7,
     fontFamily: fontFamilies.semibold,
     fontSize: fontSizes.title,
   },

@@ -12,7 +12,6 @@ function NotesField({ error }: { error?: string }): ReactElement {
   return (
     <TextField
       multiline
-      autoFocus
       isOptional
       label={t("builder.notes.label")}
       hint={t("builder.notes.hint")}

@@ -9,7 +9,7 @@ import { useDirection } from "@/i18n/language";
 
 type SwipeToRemoveProps = { onRemove: () => void; children: ReactNode };
 
-const ACTIVATION_DISTANCE = 24;
+const ACTIVATION_DISTANCE = 12;
 const REMOVAL_DISTANCE = 110;
 
 /** Calls `onRemove` after a swipe toward the start edge. */

@@ -16,7 +16,7 @@ import { radius, sizes, spacing } from "@/constants/theme";
 import { useIsExerciseInDraft } from "@/context/program-draft-store";
 import { useUser } from "@/context/user-context";
 import { createStyles } from "@/hooks/theme/styles";
-import { formatList, joinDetails } from "@/i18n/format";
+import { formatList } from "@/i18n/format";
 import { useLanguage, type Language } from "@/i18n/language";
 import { getExerciseName } from "@/utils/exercise-name";
 
@@ -34,7 +34,7 @@ const LibraryTile = memo(function LibraryTile({
   language,
   onToggle,
 }: LibraryTileProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
   const isOwned = exercise.ownerId === useUser().id;
@@ -42,9 +42,15 @@ const LibraryTile = memo(function LibraryTile({
   const isMirrored = language !== useLanguage();
   const startEdge = isMirrored ? styles.atEnd : styles.atStart;
   const endEdge = isMirrored ? styles.atStart : styles.atEnd;
-  const equipment = exercise.equipment.map((value) =>
-    t(`taxonomy.equipment.${value}`, { lng: language })
-  );
+  const translateContent = i18n.getFixedT(language);
+  const region = translateContent(`taxonomy.bodyRegion.${exercise.bodyRegion}`);
+  const equipment =
+    formatList(
+      exercise.equipment.map((value) =>
+        translateContent(`taxonomy.equipment.${value}`)
+      ),
+      language
+    ) || translateContent("taxonomy.noEquipment");
 
   return (
     <Card style={styles.card}>
@@ -60,33 +66,32 @@ const LibraryTile = memo(function LibraryTile({
           width="100%"
           borderRadius={0}
         />
+        <BilingualText
+          en={exercise.nameEn}
+          ar={exercise.nameAr}
+          language={language}
+          variant="label"
+          weight="medium"
+          numberOfLines={3}
+          style={styles.name}
+        />
         <View
           style={[
-            styles.texts,
+            styles.tags,
             isMirrored ? styles.startInset : styles.endInset,
           ]}
         >
-          <BilingualText
-            en={exercise.nameEn}
-            ar={exercise.nameAr}
-            language={language}
-            variant="label"
-            weight="medium"
-            numberOfLines={4}
-          />
-          <UserText
-            variant="caption"
-            color="textMuted"
-            align={isMirrored ? "end" : "start"}
-            numberOfLines={2}
-          >
-            {joinDetails([
-              t(`taxonomy.bodyRegion.${exercise.bodyRegion}`, {
-                lng: language,
-              }),
-              formatList(equipment, language),
-            ])}
-          </UserText>
+          {[region, equipment].map((label) => (
+            <UserText
+              key={label}
+              variant="caption"
+              color="textMuted"
+              align={isMirrored ? "end" : "start"}
+              numberOfLines={1}
+            >
+              {label}
+            </UserText>
+          ))}
         </View>
         {exercise.source === "custom" && (
           <Tag
@@ -128,11 +133,11 @@ const TOGGLE_SIZE = sizes.touchTarget + spacing.sm;
 const useStyles = createStyles((colors) => ({
   card: { flex: 1, padding: 0, overflow: "hidden" },
   body: { flexGrow: 1 },
-  texts: {
-    flexGrow: 1,
+  name: { flexGrow: 1, paddingTop: spacing.sm, paddingHorizontal: 10 },
+  tags: {
     justifyContent: "center",
-    minHeight: 60,
-    paddingVertical: spacing.sm,
+    minHeight: TOGGLE_SIZE - spacing.xs,
+    paddingBottom: spacing.xs,
   },
   startInset: { paddingStart: TOGGLE_SIZE - spacing.xs, paddingEnd: 10 },
   endInset: { paddingStart: 10, paddingEnd: TOGGLE_SIZE - spacing.xs },
@@ -142,7 +147,7 @@ const useStyles = createStyles((colors) => ({
   favorite: { position: "absolute", top: 0 },
   toggle: {
     position: "absolute",
-    bottom: spacing.xs,
+    bottom: 0,
     width: TOGGLE_SIZE,
     height: TOGGLE_SIZE,
     padding: spacing.sm,

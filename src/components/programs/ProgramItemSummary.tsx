@@ -5,6 +5,7 @@ import type { Schemas } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { BilingualText } from "@/components/ui/BilingualText";
 import { spacing } from "@/constants/theme";
+import { preventPhraseBreaks } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
 import { formatDosage } from "@/utils/dosage";
 import { formatSideAndDays } from "@/utils/program-text";
@@ -25,7 +26,9 @@ function ProgramItemSummary({ item }: ProgramItemSummaryProps): ReactElement {
       <ExerciseThumbnail url={thumbnailUrl} />
       <View style={styles.texts}>
         <BilingualText en={nameEn} ar={nameAr} weight="medium" />
-        <AppText variant="label">{formatDosage(item, language)}</AppText>
+        <AppText variant="label">
+          {preventPhraseBreaks(formatDosage(item, language))}
+        </AppText>
         <AppText variant="label" color="textMuted">
           {formatSideAndDays(item, language)}
         </AppText>

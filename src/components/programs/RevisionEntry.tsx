@@ -8,7 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { radius, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/theme/styles";
-import { joinDetails } from "@/i18n/format";
+import { joinDetails, preventPhraseBreaks } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
 import { formatDosage } from "@/utils/dosage";
 import { formatSideAndDays } from "@/utils/program-text";
@@ -66,7 +66,7 @@ function RevisionEntry({
               />
               <AppText variant="label" color="textMuted">
                 {joinDetails([
-                  formatDosage(item, language),
+                  preventPhraseBreaks(formatDosage(item, language)),
                   formatSideAndDays(item, language),
                 ])}
               </AppText>

@@ -41,10 +41,6 @@ type DraftSubmission = {
 };
 
 async function confirmAssignment(assignment: Assignment): Promise<boolean> {
-  if (assignment.draft.items.length === 0) {
-    showToast({ message: i18n.t("builder.errors.noItems"), tone: "danger" });
-    return false;
-  }
   const confirmLabel = i18n.t(
     isAssigned(assignment.draft) ? "builder.saveAnyway" : "builder.assignAnyway"
   );

@@ -1,4 +1,5 @@
 import {
+  type QueryFunctionContext,
   useQuery,
   type UseQueryOptions,
   type UseQueryResult,
@@ -14,22 +15,48 @@ type CatalogExercise = Schemas["CatalogExercise"];
 
 // The catalog is large and seldom changes, but its signed media URLs expire after 30 minutes.
 const REFETCH_INTERVAL_MS = 10 * 60_000;
+const NOT_MODIFIED_STATUS = 304;
 
-function fetchCatalog(signal: AbortSignal): Promise<CatalogExercise[]> {
-  return fetchAllCursorPages((cursor) =>
+/** Revalidates the cached catalog by hand, since the API forbids the phone's HTTP cache. */
+async function fetchCatalog({
+  client,
+  queryKey,
+  signal,
+}: QueryFunctionContext): Promise<CatalogExercise[]> {
+  const cachedCatalog = client.getQueryData<CatalogExercise[]>(queryKey);
+  const cachedEtag = client.getQueryData<string>(queryKeys.exerciseCatalogEtag);
+  const firstRequest = getApi().GET("/exercise-catalog", {
+    params: { header: { "If-None-Match": cachedCatalog && cachedEtag } },
+    signal,
+  });
+  const { status, headers } = (await firstRequest).response;
+  if (cachedCatalog && status === NOT_MODIFIED_STATUS) return cachedCatalog;
+
+  const catalog = await fetchAllCursorPages((cursor) =>
     readData(
-      getApi().GET("/exercise-catalog", {
-        params: { query: { cursor } },
-        signal,
-      })
+      cursor === undefined ? firstRequest : (
+        getApi().GET("/exercise-catalog", {
+          params: { query: { cursor } },
+          signal,
+        })
+      )
     )
   );
+  // The catalog is stored first, so that a stored ETag never describes a newer one.
+  if (!signal.aborted) {
+    client.setQueryData(queryKey, catalog);
+    client.setQueryData(
+      queryKeys.exerciseCatalogEtag,
+      headers.get("ETag") ?? ""
+    );
+  }
+  return catalog;
 }
 
 function getExerciseCatalogOptions(): UseQueryOptions<CatalogExercise[]> {
   return {
     queryKey: queryKeys.exerciseCatalog,
-    queryFn: ({ signal }) => fetchCatalog(signal),
+    queryFn: fetchCatalog,
     staleTime: REFETCH_INTERVAL_MS,
     refetchInterval: REFETCH_INTERVAL_MS,
   };

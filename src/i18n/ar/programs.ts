@@ -57,8 +57,8 @@ const programs = {
     hideExercises: "إخفاء التمارين",
   },
   changes: {
-    added: "أُضيف تمرين {{name}}",
-    removed: "أُزيل تمرين {{name}}",
+    added: "تمت إضافة «{{name}}»",
+    removed: "تمت إزالة «{{name}}»",
     itemValue: "{{name}}: {{next}} (سابقًا: {{previous}})",
     itemNote: "{{name}}: ملاحظة جديدة «{{note}}»",
     itemNoteRemoved: "{{name}}: أُزيلت الملاحظة",

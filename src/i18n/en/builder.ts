@@ -37,7 +37,8 @@ const builder = {
     optionsHint: "Opens the days, side and note",
     reorder: "Reorder {{name}}",
     position: "Exercise {{position}} of {{total}}",
-    note: "Note for this exercise",
+    note: "Note",
+    notePlaceholder: "The patient sees this with the exercise",
     applyToAll: "Apply to all",
     applyToAllLabel: {
       side: "Apply to all: side",
@@ -58,7 +59,6 @@ const builder = {
     range: "{{min}} to {{max}}",
     noDays: "Choose at least one day.",
     noSide: "Choose left or right.",
-    noItems: "Add at least one exercise first.",
     itemLimit: "A program can have up to {{limit}} exercises.",
     invalidFields: "Correct the marked fields first.",
   },
@@ -71,7 +71,7 @@ const builder = {
       "{{name}} will have nothing scheduled for {{count}} days, starting today.",
   },
   englishOnly: {
-    title: "Some of this is in English only",
+    title: "Not all of this is in Arabic",
     message: "{{name}} uses Muruna in Arabic and will see these in English:",
     programNotes: "The program’s notes",
     itemNote: "Your note on {{name}}",

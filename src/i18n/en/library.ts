@@ -1,5 +1,5 @@
 const library = {
-  search: "Name, body region or equipment",
+  search: "Name, region or equipment",
   contentLanguage: "Exercise language",
   languageOptions: { en: "EN", ar: "عربي" },
   newExercise: "New exercise",

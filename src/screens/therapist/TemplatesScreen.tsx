@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet } from "react-native";
 
 import { TemplateCard } from "@/components/templates/TemplateCard";
 import { TemplateSheets } from "@/components/templates/TemplateSheets";
@@ -9,7 +8,6 @@ import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SkeletonList } from "@/components/ui/SkeletonList";
-import { spacing } from "@/constants/theme";
 import { useTemplates } from "@/hooks/programs/templates";
 import type { ScreenProps } from "@/navigation/routes";
 
@@ -37,24 +35,25 @@ function TemplatesScreen({
   );
 
   return (
-    <Screen header={<ScreenHeader title={t("templates.title")} />}>
+    <Screen
+      variant="scroll"
+      header={<ScreenHeader title={t("templates.title")} />}
+    >
       <QueryView
         query={templatesQuery}
-        skeleton={<SkeletonList leading="thumbnail" style={styles.content} />}
+        skeleton={<SkeletonList leading="thumbnail" />}
       >
-        {(templates) => (
-          <FlatList
-            data={templates}
-            renderItem={({ item }) => (
+        {(templates) =>
+          templates.length === 0 ?
+            emptyState
+          : templates.map((template) => (
               <TemplateCard
-                template={item}
-                onPress={() => setSelectedId(item.id)}
+                key={template.id}
+                template={template}
+                onPress={() => setSelectedId(template.id)}
               />
-            )}
-            ListEmptyComponent={emptyState}
-            contentContainerStyle={styles.content}
-          />
-        )}
+            ))
+        }
       </QueryView>
       {selectedTemplate && (
         <TemplateSheets
@@ -65,14 +64,5 @@ function TemplatesScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    gap: spacing.md,
-    padding: spacing.gutter,
-    paddingTop: spacing.xs,
-  },
-});
 
 export { TemplatesScreen };

@@ -59,6 +59,6 @@ it("finds no change when an exercise was removed and added again", () => {
 
 it("uses the Arabic exercise name in Arabic", () => {
   expect(describeEdit({ items: [bridge] }, "ar")).toEqual([
-    "أُزيل تمرين القرفصاء",
+    "تمت إزالة «القرفصاء»",
   ]);
 });

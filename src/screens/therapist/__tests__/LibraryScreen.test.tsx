@@ -15,12 +15,20 @@ import {
 import { buildErrorResponse, buildPage, mockRoute } from "@test/mock-server";
 import { renderApp } from "@test/render-app";
 
-// FlashList renders no rows without native layout.
-jest.mock("@shopify/flash-list", () => ({
-  FlashList: jest.requireActual("react-native").FlatList,
-}));
+// The layout mock of FlashList's jestSetup.js, whose other mock makes `FlashList` undefined.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const measureLayout = () => ({ x: 0, y: 0, width: 400, height: 900 });
+  return {
+    ...jest.requireActual(
+      "@shopify/flash-list/dist/recyclerview/utils/measureLayout"
+    ),
+    measureParentSize: measureLayout,
+    measureFirstChildLayout: measureLayout,
+    measureItemLayout: () => ({ ...measureLayout(), height: 200 }),
+  };
+});
 
-const SEARCH_LABEL = "Name, body region or equipment";
+const SEARCH_LABEL = "Name, region or equipment";
 
 const bridge = buildExercise({ searchText: "glute bridge جسر" });
 const squat = buildExercise({
@@ -37,6 +45,13 @@ const wallSlide = buildExercise({
   ownerId: THERAPIST_ID,
   equipment: ["wall"],
   searchText: "wall slide",
+});
+
+// The list renders its rows on timers, which would otherwise fire outside `act`.
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+  });
 });
 
 async function renderLibrary() {
@@ -70,7 +85,11 @@ async function startSearch(query) {
   );
   await fillField(SEARCH_LABEL, query);
   await waitFor(() => expect(requests).toHaveLength(1));
-  return (exercises) => act(async () => resolveResponse(buildPage(exercises)));
+  return (exercises) =>
+    act(async () => {
+      resolveResponse(buildPage(exercises));
+      await jest.advanceTimersByTimeAsync(1000);
+    });
 }
 
 async function searchForSquat() {

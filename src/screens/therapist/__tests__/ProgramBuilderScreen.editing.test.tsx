@@ -14,9 +14,19 @@ jest.mock("@/components/ui/NumberCell", () => ({
   ),
 }));
 
+// react-native-draggable-flatlist uses InteractionManager, which logs a deprecation warning.
+jest.spyOn(console, "warn").mockImplementation(() => {});
+
 const bridge = buildDraftItem();
 const squat = buildDraftItem({ exercise: buildExercise({ nameEn: "Squat" }) });
 const draft = buildDraft({ items: [bridge, squat] });
+
+// The list renders its rows on timers, which would otherwise fire outside `act`.
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+  });
+});
 
 function getRowLabels() {
   return screen

@@ -25,6 +25,13 @@ const editDraft = {
   hasUnsavedChanges: true,
 };
 
+// The list renders its rows on timers, which would otherwise fire outside `act`.
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
+  });
+});
+
 async function pressAndLoseResponse(buttonName) {
   await pressButton(buttonName);
   await screen.findByText(/Check your connection/);
@@ -71,15 +78,22 @@ describe("a new program", () => {
     expect(getOpenDraft()).toBeUndefined();
   });
 
-  it.each([
-    ["Add at least one exercise first.", []],
-    ["Correct the marked fields first.", [buildDraftItem({ reps: "101" })]],
-  ])("is refused on the device with %j", async (expectedMessage, items) => {
-    await renderBuilder(buildDraft({ items }));
+  it("cannot be assigned without an exercise", async () => {
+    await renderBuilder(buildDraft({ items: [] }));
+
+    expect(screen.queryByRole("button", { name: "Assign" })).toBeNull();
+  });
+
+  it("is not sent with an invalid dosage", async () => {
+    await renderBuilder(
+      buildDraft({ items: [buildDraftItem({ reps: "101" })] })
+    );
 
     await pressButton("Assign");
 
-    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(
+      screen.getByText("Correct the marked fields first.")
+    ).toBeOnTheScreen();
     expect(createRequests).toEqual([]);
   });
 
