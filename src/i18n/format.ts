@@ -117,6 +117,11 @@ function joinDetails(
   return parts.filter(Boolean).join(" · ");
 }
 
+/** Allows a line break only after a middle dot, so that a number stays beside its unit. */
+function preventPhraseBreaks(details: string): string {
+  return details.replaceAll(" ", "\u00A0").replaceAll("·\u00A0", "· ");
+}
+
 export {
   formatDate,
   formatList,
@@ -125,4 +130,5 @@ export {
   formatTime,
   formatWeekday,
   joinDetails,
+  preventPhraseBreaks,
 };

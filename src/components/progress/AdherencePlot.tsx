@@ -68,7 +68,7 @@ function AdherencePlot({
               points={points.missedMark}
               radius={radius}
               style="stroke"
-              strokeWidth={radius / 2.5}
+              strokeWidth={1.5}
               color={colors.outline}
             />
           </>

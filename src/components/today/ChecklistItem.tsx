@@ -12,6 +12,7 @@ import { Checkbox } from "@/components/ui/Checkbox";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Tag } from "@/components/ui/Tag";
 import { maxFontScales, spacing } from "@/constants/theme";
+import { preventPhraseBreaks } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
 import { formatDosage, formatSide } from "@/utils/dosage";
 import { getExerciseName } from "@/utils/exercise-name";
@@ -24,11 +25,6 @@ type ChecklistItemProps = {
 };
 
 const NARROW_SCREEN_WIDTH = 360;
-
-/** Allows a line break only after a middle dot, so that a number stays beside its unit. */
-function preventPhraseBreaks(dosage: string): string {
-  return dosage.replaceAll(" ", "\u00A0").replaceAll("·\u00A0", "· ");
-}
 
 /** Memoized, so that checking one item re-renders no other. */
 const ChecklistItem = memo(function ChecklistItem({

@@ -10,7 +10,7 @@ import { AppText } from "@/components/ui/AppText";
 import { BilingualText } from "@/components/ui/BilingualText";
 import { Tag } from "@/components/ui/Tag";
 import { spacing } from "@/constants/theme";
-import { formatList } from "@/i18n/format";
+import { formatList, preventPhraseBreaks } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
 import type { ChecklistRow } from "@/utils/checklist";
 import { formatDaysOfWeek, formatDosage, formatSide } from "@/utils/dosage";
@@ -45,7 +45,9 @@ function ItemDetails({ item, row }: ItemDetailsProps): ReactElement {
             en={exercise.nameEn}
             ar={exercise.nameAr}
           />
-          <AppText weight="medium">{formatDosage(item, language)}</AppText>
+          <AppText weight="medium">
+            {preventPhraseBreaks(formatDosage(item, language))}
+          </AppText>
         </View>
         <View style={styles.tags}>
           {side !== null && <Tag label={side} tone="accent" size="large" />}

@@ -13,7 +13,7 @@ import type { Schemas } from "@/api/types";
 type PatientSummary = Schemas["PatientSummary"];
 type PatientScope = "unarchived" | "archived";
 
-const PAGE_SIZE = 200;
+const PAGE_SIZE = 1000;
 
 function fetchPatientSummaries(
   scope: PatientScope,
@@ -51,4 +51,4 @@ function usePatientSummary(patientId: string): PatientSummary | undefined {
   return usePatientSummaries().data?.find(({ id }) => id === patientId);
 }
 
-export { getPatientSummariesOptions, usePatientSummaries, usePatientSummary };
+export { usePatientSummaries, usePatientSummary };

@@ -3,6 +3,7 @@ import {
   formatPercent,
   formatRelativeDay,
   formatTime,
+  preventPhraseBreaks,
 } from "@/i18n/format";
 
 it.each([
@@ -40,4 +41,11 @@ it.each([
   [null, "–"],
 ])("writes the percent %s as %s", (percent, expected) => {
   expect(formatPercent(percent)).toBe(expected);
+});
+
+it("leaves a breakable space only after a middle dot", () => {
+  expect(preventPhraseBreaks("3 times · hold 5 s").split(" ")).toEqual([
+    "3\u00A0times\u00A0·",
+    "hold\u00A05\u00A0s",
+  ]);
 });

@@ -20,17 +20,21 @@ function PatientsScreen(): ReactElement {
   const patientsQuery = usePatientSummaries(
     filter === "archived" ? "archived" : "unarchived"
   );
+  const hasNothingToSearch =
+    filter === "all" && searchText === "" && patientsQuery.data?.length === 0;
 
   return (
     <Screen
       header={<ScreenHeader variant="large" title={t("navigation.patients")} />}
     >
       <View style={styles.controls}>
-        <SearchField
-          value={searchText}
-          onChangeText={setSearchText}
-          placeholder={t("patients.search")}
-        />
+        {!hasNothingToSearch && (
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder={t("patients.search")}
+          />
+        )}
         <PatientFilters value={filter} onChange={setFilter} />
       </View>
       <QueryView

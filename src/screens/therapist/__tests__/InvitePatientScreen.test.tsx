@@ -157,7 +157,7 @@ describe("a pending code", () => {
     await pressButton("Revoke");
     await pressButton(
       "Revoke",
-      within(screen.getByLabelText("Revoke this code?"))
+      within(screen.getAllByLabelText("Revoke this code?")[0])
     );
     await screen.findByText("This code was revoked");
 

@@ -36,6 +36,9 @@ async function renderProgress({
   });
 }
 
+// The list renders more rows on a timer, which must not fire between two steps of a test.
+beforeEach(() => jest.useFakeTimers());
+
 it("shows a dash for today until it has feedback", async () => {
   await renderProgress();
 
