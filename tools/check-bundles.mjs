@@ -17,7 +17,16 @@ for (const platform of ["ios", "android"]) {
   const { sources } = readJson(`${bundlePath}.map`);
   console.log(`${platform}: ${size} bytes, ${sources.length} modules`);
 
-  assert(sources.includes("/src/App.tsx"), `${bundlePath}.map does not list paths from the project root`);
-  assert.deepEqual(sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)), []);
-  assert(size <= MAX_BUNDLE_BYTES, `The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`);
+  assert(
+    sources.includes("/src/App.tsx"),
+    `${bundlePath}.map does not list paths from the project root`
+  );
+  assert.deepEqual(
+    sources.filter((source) => DEVELOPMENT_SOURCE_PATTERN.test(source)),
+    []
+  );
+  assert(
+    size <= MAX_BUNDLE_BYTES,
+    `The ${platform} bundle exceeds ${MAX_BUNDLE_BYTES} bytes`
+  );
 }
