@@ -74,4 +74,6 @@ def _set_clinic_shared(exercise: Exercise, editor: User, is_shared: bool) -> Non
     profile = editor.get_profile()
     if profile is None or not profile.is_clinic_admin:
         raise PermissionDenied("Changing clinicShared requires a clinic admin.")
+    if not is_shared and exercise.clinic_id != profile.clinic_id:
+        raise PermissionDenied("The exercise is shared with another clinic.")
     exercise.clinic_id = profile.clinic_id if is_shared else None

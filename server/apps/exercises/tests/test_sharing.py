@@ -54,3 +54,12 @@ def test_admin_cannot_share_an_exercise_that_is_readable_only_in_a_program(
     response = create_client(clinic_admin).put(f"/exercises/{exercise.id}/share")
 
     assert response.status_code == 404
+
+
+def test_admin_cannot_unshare_an_exercise_of_their_former_clinic(create_client, clinic_admin):
+    exercise = CustomExerciseFactory(clinic=ClinicFactory())
+    ProgramItemFactory(exercise=exercise, program__patient__therapist=clinic_admin)
+
+    response = create_client(clinic_admin).delete(f"/exercises/{exercise.id}/share")
+
+    assert response.status_code == 403
