@@ -7,7 +7,8 @@ from django.db import transaction
 from apps.accounts.models import User
 from apps.common.errors import FieldError
 from apps.patients.events import emit_patient_updated
-from apps.patients.invites import create_invite
+from apps.patients.invites import create_invite, mark_pending_invite_revoked
+from apps.patients.locking import lock_patient
 from apps.patients.models import Patient
 
 
@@ -35,9 +36,19 @@ def create_patient(*, therapist: User, patient_id: UUID, fields: PatientFields) 
     return patient
 
 
+@transaction.atomic
 def update_patient(*, patient: Patient, fields: PatientFields) -> Patient:
+    """Save `fields`, and replace a pending code that was emailed to the previous address."""
+    patient = lock_patient(patient.id)
+    previous_email = patient.email
     for field_name, value in fields.items():
         setattr(patient, field_name, value)
     patient.save(update_fields=list(fields))
+
+    # The previous address may be mistyped, and belong to a stranger.
+    is_email_replaced = previous_email not in (None, patient.email)
+    if is_email_replaced and patient.invites.filter_redeemable().exists():
+        mark_pending_invite_revoked(patient)
+        create_invite(patient)
     emit_patient_updated(patient)
     return patient
