@@ -48,6 +48,21 @@ def submit_feedback(*, patient_id: UUID, submission: Submission) -> DailyFeedbac
     patient = lock_patient(patient_id)
     if patient.archived_at is not None and submission.submitted_at >= patient.archived_at:
         raise AccessEndedError
+    entry = _store_submission(patient, submission)
+
+    # A retry repeats the event: the first attempt may have died between its commit and its event.
+    payload = FeedbackSubmittedEventSerializer(entry).data
+    emit_event(Event.FEEDBACK_SUBMITTED, payload, user_ids=patient.get_participant_ids())
+    return entry
+
+
+def mark_feedback_reviewed(*, patient: Patient, feedback_ids: Sequence[UUID]) -> None:
+    """Ids that match none of the patient's entries, such as those of replaced ones, are ignored."""
+    entries = patient.feedback_entries.filter(id__in=feedback_ids, reviewed_at=None)
+    entries.update(reviewed_at=timezone.now())
+
+
+def _store_submission(patient: Patient, submission: Submission) -> DailyFeedback:
     revision = _get_revision(patient, submission)
 
     stored_entry = patient.feedback_entries.filter(date=submission.date).first()
@@ -69,16 +84,7 @@ def submit_feedback(*, patient_id: UUID, submission: Submission) -> DailyFeedbac
         entry.save(force_insert=True)
     except IntegrityError as error:
         raise FieldError("id", "unique", "id belongs to another feedback entry.") from error
-
-    payload = FeedbackSubmittedEventSerializer(entry).data
-    emit_event(Event.FEEDBACK_SUBMITTED, payload, user_ids=patient.get_participant_ids())
     return entry
-
-
-def mark_feedback_reviewed(*, patient: Patient, feedback_ids: Sequence[UUID]) -> None:
-    """Ids that match none of the patient's entries, such as those of replaced ones, are ignored."""
-    entries = patient.feedback_entries.filter(id__in=feedback_ids, reviewed_at=None)
-    entries.update(reviewed_at=timezone.now())
 
 
 def _get_revision(patient: Patient, submission: Submission) -> ProgramRevision:

@@ -18,13 +18,12 @@ from apps.realtime.events import Event, emit_event
 @transaction.atomic
 def get_or_create_message(
     *, message_id: UUID, patient_id: UUID, sender: User, body: str, attachment_key: UUID | None
-) -> tuple[Message, bool]:
-    """Return the stored message, and whether this call created it."""
+) -> Message:
     # The lock serializes retries, and makes `sent_at` order equal to commit order in a thread.
     patient = lock_patient(patient_id)
     stored_message = patient.messages.filter(id=message_id, sender=sender).first()
     if stored_message is not None:
-        return stored_message, False
+        return stored_message
     if patient.status == PatientStatus.ARCHIVED:
         raise PatientArchivedError
 
@@ -35,7 +34,7 @@ def get_or_create_message(
         )
     except IntegrityError as error:
         raise FieldError("id", "unique", "id belongs to another message.") from error
-    return message, True
+    return message
 
 
 def mark_messages_read(*, patient: Patient, reader: User, last_message_id: UUID) -> None:

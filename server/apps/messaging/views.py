@@ -46,7 +46,7 @@ class MessageListView(generics.ListAPIView[Message]):
         """Send a message. A retry with the same `id` responds with the stored message."""
         patient = get_visible_patient(request, pk)
         fields = validate_body(MessageCreateSerializer, request)
-        message, is_created = get_or_create_message(
+        message = get_or_create_message(
             message_id=fields["id"],
             patient_id=patient.id,
             sender=get_request_user(request),
@@ -55,8 +55,8 @@ class MessageListView(generics.ListAPIView[Message]):
         )
         # The view emits this event because the attachment's absolute URL needs the request.
         payload = MessageNewEventSerializer(message, context={"request": request}).data
-        if is_created:
-            emit_event(Event.MESSAGE_NEW, payload, user_ids=patient.get_participant_ids())
+        # A retry repeats it: the first attempt may have died between its commit and its event.
+        emit_event(Event.MESSAGE_NEW, payload, user_ids=patient.get_participant_ids())
         return Response(payload["message"])
 
 

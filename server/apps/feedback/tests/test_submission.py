@@ -66,13 +66,13 @@ def test_event_goes_to_both_sides(post_feedback, patient, publisher):
     assert event.payload == {"patientId": str(patient.id), "date": "2027-01-08"}
 
 
-def test_retry_emits_no_second_event(patient_client, build_body, publisher):
+def test_retry_repeats_the_event(patient_client, build_body, publisher):
     body = build_body()
     patient_client.post("/feedback", body)
 
     patient_client.post("/feedback", body)
 
-    assert len(publisher.events) == 1
+    assert len(publisher.events) == 2
 
 
 @pytest.mark.parametrize("hours", list(permutations([1, 2, 3])))

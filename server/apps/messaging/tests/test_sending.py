@@ -49,13 +49,13 @@ def test_retry_after_a_lost_response_gets_the_stored_message(patient_client, thr
     assert Message.objects.count() == 1
 
 
-def test_retry_emits_no_second_event(patient_client, thread_url, publisher):
+def test_retry_repeats_the_event(patient_client, thread_url, publisher):
     body = build_body()
     patient_client.post(thread_url, body)
 
     patient_client.post(thread_url, body)
 
-    assert len(publisher.events) == 1
+    assert len(publisher.events) == 2
 
 
 @pytest.mark.django_db(transaction=True)
