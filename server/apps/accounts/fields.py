@@ -3,6 +3,8 @@ from typing import Any
 from django.contrib.auth.password_validation import validate_password
 from rest_framework import serializers
 
+from apps.accounts.providers import normalize_provider_id
+from apps.common.fields import OptionalNameField
 from apps.common.limits import MAX_PASSWORD_LENGTH
 
 
@@ -18,3 +20,8 @@ class NewPasswordField(PasswordField):
 
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(validators=[validate_password], **kwargs)
+
+
+class OptionalProviderIdField(OptionalNameField):
+    def to_internal_value(self, data: Any) -> str:
+        return normalize_provider_id(super().to_internal_value(data))

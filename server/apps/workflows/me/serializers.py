@@ -1,8 +1,9 @@
 from rest_framework import serializers
 
 from apps.accounts import models
+from apps.accounts.fields import OptionalProviderIdField
 from apps.accounts.models import Clinic, TherapistProfile, User
-from apps.accounts.providers import is_provider_lookup_available, normalize_provider_id
+from apps.accounts.providers import is_provider_lookup_available
 from apps.common.fields import NameField, OptionalCodeField, OptionalNameField, TimeZoneField
 from apps.common.languages import Language
 from apps.patients.models import PatientStatus
@@ -101,7 +102,6 @@ class ProfileUpdateSerializer(serializers.Serializer[None]):
         help_text="Creates a clinic, or renames the one that the therapist is admin of."
     )
     clinic_code = OptionalCodeField(help_text="Joins a clinic. Takes precedence over clinicName.")
-    provider_id = OptionalNameField(help_text="Absent keeps the current value; null removes it.")
-
-    def validate_provider_id(self, provider_id: str | None) -> str | None:
-        return normalize_provider_id(provider_id or "") or None
+    provider_id = OptionalProviderIdField(
+        help_text="Absent keeps the current value; null removes it."
+    )

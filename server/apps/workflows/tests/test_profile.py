@@ -104,3 +104,9 @@ def test_provider_id_is_saved_unverified_without_directory(client, settings):
 
 def test_patient_cannot_create_profile(create_client):
     assert put_profile(create_client(PatientUserFactory())).status_code == 403
+
+
+def test_provider_id_limit_applies_to_upper_case_form(client):
+    response = put_profile(client, providerId="ß" * 61)
+
+    assert response.json()["fields"] == {"providerId": ["max_length"]}
