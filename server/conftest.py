@@ -5,6 +5,7 @@ from rest_framework.test import APIClient
 from apps.accounts.models import DeviceSession
 from apps.accounts.tests.factories import TherapistFactory
 from apps.accounts.tokens import build_token_pair
+from apps.patients.tests.factories import JoinedPatientFactory
 from apps.realtime.tests.recording_publisher import RecordingPublisher
 
 
@@ -59,3 +60,13 @@ def therapist(db):
 @pytest.fixture
 def therapist_client(create_client, therapist):
     return create_client(therapist)
+
+
+@pytest.fixture
+def patient(therapist):
+    return JoinedPatientFactory(therapist=therapist)
+
+
+@pytest.fixture
+def patient_client(create_client, patient):
+    return create_client(patient.user)

@@ -1,6 +1,6 @@
 import time
 
-from rest_framework.permissions import BasePermission
+from rest_framework.permissions import SAFE_METHODS, BasePermission
 from rest_framework.request import Request
 from rest_framework.views import APIView
 from rest_framework_simplejwt.tokens import Token
@@ -16,6 +16,13 @@ class IsTherapist(BasePermission):
 
     def has_permission(self, request: Request, view: APIView) -> bool:
         return get_request_user(request).is_therapist
+
+
+class IsTherapistOrReadOnly(IsTherapist):
+    """Requires authentication for a read, and the therapist role for a write."""
+
+    def has_permission(self, request: Request, view: APIView) -> bool:
+        return super().has_permission(request, view) or request.method in SAFE_METHODS
 
 
 class IsPatient(BasePermission):

@@ -8,9 +8,11 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 
-def validate_body(serializer_class: type[serializers.Serializer[Any]], request: Request) -> Any:
+def validate_body(
+    serializer_class: type[serializers.Serializer[Any]], request: Request, *, partial: bool = False
+) -> Any:
     """Return the validated body of `request`, or raise ValidationError."""
-    serializer = serializer_class(data=request.data, context={"request": request})
+    serializer = serializer_class(data=request.data, partial=partial, context={"request": request})
     serializer.is_valid(raise_exception=True)
     return serializer.validated_data
 

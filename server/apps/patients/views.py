@@ -8,14 +8,13 @@ from rest_framework.views import APIView
 
 from apps.accounts.attempt_limits import limit_code_attempts
 from apps.accounts.authentication import get_request_user
-from apps.accounts.permissions import IsTherapist
+from apps.accounts.permissions import IsTherapist, IsTherapistOrReadOnly
 from apps.accounts.serializers import TokenPairSerializer
 from apps.accounts.tokens import issue_tokens
 from apps.common.views import PublicAPIView, validate_body
 from apps.patients.invites import reissue_invite, resend_invite, revoke_invite
 from apps.patients.lookups import get_visible_patient
 from apps.patients.models import Patient
-from apps.patients.permissions import IsTherapistOrReadOnly
 from apps.patients.redemption import redeem_invite
 from apps.patients.serializers import (
     InviteRedemptionSerializer,
@@ -58,12 +57,8 @@ class PatientDetailView(APIView):
     @extend_schema(request=PatientUpdateSerializer, responses=PatientSerializer)
     def patch(self, request: Request, pk: UUID) -> Response:
         patient = get_visible_patient(request, pk)
-        serializer = PatientUpdateSerializer(
-            data=request.data, partial=True, context={"request": request}
-        )
-        serializer.is_valid(raise_exception=True)
-        patient = update_patient(patient=patient, fields=serializer.validated_data)
-        return build_patient_response(request, patient)
+        fields = validate_body(PatientUpdateSerializer, request, partial=True)
+        return build_patient_response(request, update_patient(patient=patient, fields=fields))
 
 
 class InviteView(APIView):

@@ -13,11 +13,6 @@ def patient(db):
 
 
 @pytest.fixture
-def patient_client(create_client, patient):
-    return create_client(patient.user)
-
-
-@pytest.fixture
 def therapist(patient):
     return patient.therapist
 

@@ -4,11 +4,11 @@ from uuid import uuid4
 import pytest
 
 from apps.accounts.models import User
+from apps.common.tests.concurrency import run_concurrently
 from apps.patients.invites import reissue_invite
 from apps.patients.models import Invite, Patient
 from apps.patients.redemption import redeem_invite
 from apps.patients.services import create_patient
-from apps.patients.tests.concurrency import run_concurrently
 from apps.patients.tests.factories import InviteFactory
 from apps.patients.tests.requests import NEW_PASSWORD
 

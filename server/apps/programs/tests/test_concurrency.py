@@ -2,7 +2,7 @@ from functools import partial
 
 import pytest
 
-from apps.patients.tests.concurrency import run_concurrently
+from apps.common.tests.concurrency import run_concurrently
 from apps.programs.services import ProgramContent, assign_program, update_program
 from apps.programs.tests.factories import create_active_program, create_draft_program
 from apps.workflows.archiving.services import archive_patient

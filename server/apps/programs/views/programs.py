@@ -11,11 +11,10 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.accounts.authentication import get_request_user
-from apps.accounts.permissions import IsTherapist
+from apps.accounts.permissions import IsTherapist, IsTherapistOrReadOnly
 from apps.common.errors import FieldError
 from apps.common.views import validate_body
 from apps.exercises.models import Exercise
-from apps.patients.permissions import IsTherapistOrReadOnly
 from apps.programs import services
 from apps.programs.models import Program, ProgramItem, ProgramRevision, ProgramStatus
 from apps.programs.serializers.programs import (

@@ -4,13 +4,13 @@ from uuid import UUID
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers, status
 from rest_framework.exceptions import PermissionDenied
-from rest_framework.permissions import SAFE_METHODS, BasePermission, IsAuthenticated
 from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from apps.accounts.authentication import get_request_user
-from apps.accounts.permissions import IsTherapist
+from apps.accounts.permissions import IsTherapist, IsTherapistOrReadOnly
+from apps.common.views import validate_body
 from apps.exercises.models import Exercise
 from apps.exercises.serializers import ExerciseSerializer, ExerciseUpdateSerializer
 from apps.exercises.services import delete_or_hide_exercise
@@ -23,8 +23,7 @@ class ExerciseUsageSerializer(serializers.Serializer[Any]):
 
 
 class ExerciseDetailView(APIView):
-    def get_permissions(self) -> list[BasePermission]:
-        return [IsAuthenticated() if self.request.method in SAFE_METHODS else IsTherapist()]
+    permission_classes = [IsTherapistOrReadOnly]
 
     @extend_schema(responses=ExerciseSerializer)
     def get(self, request: Request, pk: UUID) -> Response:
@@ -36,13 +35,8 @@ class ExerciseDetailView(APIView):
     def patch(self, request: Request, pk: UUID) -> Response:
         """Edit an own exercise. Each active program that uses it emits `program:updated`."""
         exercise = _get_own_exercise(request, pk)
-        serializer = ExerciseUpdateSerializer(
-            data=request.data, partial=True, context={"request": request}
-        )
-        serializer.is_valid(raise_exception=True)
-        exercise = edit_exercise(
-            exercise=exercise, editor=get_request_user(request), fields=serializer.validated_data
-        )
+        fields = validate_body(ExerciseUpdateSerializer, request, partial=True)
+        exercise = edit_exercise(exercise=exercise, editor=get_request_user(request), fields=fields)
         return Response(ExerciseSerializer(exercise, context={"request": request}).data)
 
     @extend_schema(responses={204: None})

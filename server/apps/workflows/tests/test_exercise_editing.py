@@ -19,11 +19,6 @@ def path(exercise):
     return f"/exercises/{exercise.id}"
 
 
-@pytest.fixture
-def patient(therapist):
-    return JoinedPatientFactory(therapist=therapist)
-
-
 def assign_exercise(exercise, patient):
     assign_program(program=ProgramItemFactory(exercise=exercise, program__patient=patient).program)
 
