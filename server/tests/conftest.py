@@ -5,8 +5,20 @@ import pytest
 import redis
 from django.db import connection
 
-from tests.processes import TIMEOUT_SECONDS, create_api_process, create_redis_process, wait_until
+from tests.processes import (
+    TIMEOUT_SECONDS,
+    build_database_url,
+    create_api_process,
+    create_redis_process,
+    wait_until,
+)
+from tests.scenario import Scenario
 from tests.socket_client import SocketClient
+
+
+@pytest.fixture
+def scenario(db):
+    return Scenario()
 
 
 @pytest.fixture(scope="module")
@@ -16,12 +28,16 @@ def redis_process(tmp_path_factory):
 
 
 @pytest.fixture(scope="module")
-def api_process(django_db_setup, redis_process, tmp_path_factory):
-    with create_api_process(
-        tmp_path_factory.mktemp("api"),
-        database_name=connection.settings_dict["NAME"],
-        redis_address=redis_process.address,
-    ) as process:
+def api_environment(django_db_setup, redis_process):
+    return {
+        "DATABASE_URL": build_database_url(connection.settings_dict["NAME"]),
+        "REDIS_URL": f"redis://{redis_process.address}/0",
+    }
+
+
+@pytest.fixture(scope="module")
+def api_process(api_environment, tmp_path_factory):
+    with create_api_process(tmp_path_factory.mktemp("api"), api_environment) as process:
         yield process
 
 

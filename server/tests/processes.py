@@ -2,22 +2,23 @@
 
 import os
 import socket
-import subprocess
 import sys
 import time
+from contextlib import suppress
 from urllib.parse import urlsplit
 
+import psutil
 from django.conf import settings
 
 HOST = "127.0.0.1"
 TIMEOUT_SECONDS = 60
 
 
-def wait_until(predicate):
-    deadline = time.monotonic() + TIMEOUT_SECONDS
+def wait_until(predicate, timeout_seconds=TIMEOUT_SECONDS):
+    deadline = time.monotonic() + timeout_seconds
     while not predicate():
         if time.monotonic() > deadline:
-            raise TimeoutError(f"{predicate} stayed false for {TIMEOUT_SECONDS} seconds")
+            raise TimeoutError(f"{predicate} stayed false for {timeout_seconds} seconds")
         time.sleep(0.05)
 
 
@@ -30,13 +31,17 @@ def build_database_url(database_name):
     return urlsplit(os.environ["DATABASE_URL"])._replace(path=f"/{database_name}").geturl()
 
 
-class ServerProcess:
-    def __init__(self, command, log_path, environment=None):
-        self.port = find_free_port()
-        self.address = f"{HOST}:{self.port}"
-        self.command = [*command, "--port", str(self.port)]
+class BackgroundProcess:
+    """Runs `command` for the duration of a `with` block. `popen_options` go to `Popen`."""
+
+    def __init__(self, command, log_path, environment=None, **popen_options):
+        self.command = command
         self.log_path = log_path
-        self.environment = {**os.environ, **(environment or {})}
+        self.popen_options = {
+            "cwd": settings.BASE_DIR,
+            "env": {**os.environ, **(environment or {})},
+            **popen_options,
+        }
 
     def __enter__(self):
         self.start()
@@ -47,18 +52,29 @@ class ServerProcess:
 
     def start(self):
         with self.log_path.open("a") as log_file:
-            self.process = subprocess.Popen(
-                self.command,
-                cwd=settings.BASE_DIR,
-                env=self.environment,
-                stdout=log_file,
-                stderr=log_file,
+            self.process = psutil.Popen(
+                self.command, stdout=log_file, stderr=log_file, **self.popen_options
             )
-        wait_until(self.is_listening)
 
     def stop(self):
-        self.process.kill()
+        for process in [self.process, *self.process.children(recursive=True)]:
+            with suppress(psutil.NoSuchProcess):
+                process.kill()
         self.process.wait()
+
+
+class ServerProcess(BackgroundProcess):
+    """A process that listens on a free port, which replaces `{port}` in `command`."""
+
+    def __init__(self, command, log_path, environment=None, **popen_options):
+        self.port = find_free_port()
+        self.address = f"{HOST}:{self.port}"
+        arguments = [argument.replace("{port}", str(self.port)) for argument in command]
+        super().__init__(arguments, log_path, environment, **popen_options)
+
+    def start(self):
+        super().start()
+        wait_until(self.is_listening)
 
     def is_listening(self):
         assert self.process.poll() is None, self.log_path.read_text()
@@ -67,18 +83,19 @@ class ServerProcess:
 
 
 def create_redis_process(directory):
-    return ServerProcess(["redis-server", "--bind", HOST, "--save", ""], directory / "redis.log")
+    command = ["redis-server", "--bind", HOST, "--port", "{port}", "--save", ""]
+    return ServerProcess(command, directory / "redis.log")
 
 
-def create_api_process(directory, *, database_name, redis_address):
+def create_api_process(directory, environment, *, worker_count=1):
     """Return uvicorn with the production settings."""
+    options = [f"--host={HOST}", "--port={port}", f"--workers={worker_count}"]
     return ServerProcess(
-        [sys.executable, "-m", "uvicorn", "config.asgi:application", "--host", HOST],
+        [sys.executable, "-m", "uvicorn", "config.asgi:application", *options],
         directory / "uvicorn.log",
         {
             "DJANGO_SETTINGS_MODULE": "config.settings",
-            "DATABASE_URL": build_database_url(database_name),
-            "REDIS_URL": f"redis://{redis_address}/0",
             "MEDIA_ROOT": str(directory / "media"),
+            **environment,
         },
     )

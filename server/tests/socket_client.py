@@ -4,6 +4,8 @@ import socketio
 
 from tests.processes import TIMEOUT_SECONDS
 
+SERVER_DISCONNECT = ("disconnect", "server disconnect")
+
 
 class SocketClient:
     """Queues each received event as `(name, payload)`, the connection's own events included."""

@@ -5,9 +5,10 @@ import pytest
 from django.db import connection
 
 from apps.accounts.tests.factories import PASSWORD
+from apps.accounts.tests.helpers import build_auth_header
 from apps.accounts.tokens import issue_tokens
 from apps.common.tasks import send_due_emails
-from tests.processes import wait_until
+from tests.processes import create_api_process, wait_until
 
 CREDENTIALS = {"email": "sam@example.com", "password": PASSWORD}
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -18,6 +19,21 @@ def redis_outage(redis_process):
     redis_process.stop()
     yield
     redis_process.start()
+
+
+@pytest.fixture
+def second_api_process(api_environment, tmp_path):
+    with create_api_process(tmp_path, api_environment) as process:
+        yield process
+
+
+@pytest.fixture
+def failing_patient_insert(transactional_db):
+    """Make PostgreSQL refuse each new patient, with an error that quotes the row."""
+    with connection.cursor() as cursor:
+        cursor.execute("ALTER TABLE patients_patient ADD CONSTRAINT refusal CHECK (false)")
+        yield
+        cursor.execute("ALTER TABLE patients_patient DROP CONSTRAINT refusal")
 
 
 def terminate_server_connections():
@@ -49,10 +65,15 @@ def test_oversized_chunked_body_gets_error_that_names_limit(http_client):
     }
 
 
-def test_attempt_limit_holds_for_parallel_requests_with_forged_addresses(http_client):
+def test_attempt_limit_holds_across_workers_with_forged_addresses(
+    http_client, api_process, second_api_process
+):
+    addresses = [api_process.address, second_api_process.address]
+
     def get_sign_in_status(index):
+        url = f"http://{addresses[index % 2]}/auth/signin"
         headers = {"X-Forwarded-For": f"203.0.113.{index}"}
-        return http_client.post("/auth/signin", json=CREDENTIALS, headers=headers).status_code
+        return http_client.post(url, json=CREDENTIALS, headers=headers).status_code
 
     with ThreadPoolExecutor(max_workers=8) as executor:
         status_counts = Counter(executor.map(get_sign_in_status, range(14)))
@@ -65,6 +86,17 @@ def test_access_log_omits_query_string(http_client, api_process):
 
     wait_until(lambda: "GET /patient-summaries" in api_process.log_path.read_text())
     assert "Samira" not in api_process.log_path.read_text()
+
+
+def test_server_error_is_logged_without_patient_content(
+    http_client, api_process, therapist, failing_patient_insert
+):
+    body = {"name": "Samira", "dob": "1985-03-14"}
+
+    http_client.post("/patients", json=body, headers=build_auth_header(issue_tokens(therapist)))
+
+    log = api_process.log_path.read_text()
+    assert ("IntegrityError caused by CheckViolation" in log, "Samira" in log) == (True, False)
 
 
 def test_terminated_database_connections_fail_only_one_request(http_client):

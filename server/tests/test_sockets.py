@@ -8,8 +8,7 @@ from apps.accounts.tests.factories import PASSWORD
 from apps.accounts.tests.helpers import build_auth_header
 from apps.accounts.tokens import issue_tokens
 from apps.patients.tests.factories import JoinedPatientFactory
-
-SERVER_DISCONNECT = ("disconnect", "server disconnect")
+from tests.socket_client import SERVER_DISCONNECT
 
 
 def build_auth(user):

@@ -63,6 +63,8 @@ class ProgramContentSerializer(ItemContainerSerializer):
 
 @extend_schema_field(OpenApiTypes.UUID)
 class VisiblePatientField(serializers.PrimaryKeyRelatedField[Patient]):
+    default_error_messages = {"does_not_exist": "Patient not found."}
+
     def get_queryset(self) -> QuerySet[Patient]:
         return Patient.objects.filter_by_viewer(get_request_user(self.context["request"]))
 
