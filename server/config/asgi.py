@@ -1,7 +1,10 @@
 # ruff: noqa: E402 (modules that import models need get_asgi_application to run first)
+import gc
 import os
+from importlib import import_module
 
 import socketio
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 from starlette.routing import Router
 
@@ -21,3 +24,7 @@ http_application = Router(
 )
 socket_server = create_socket_server(ActiveAccountAuthentication())
 application = socketio.ASGIApp(socket_server, other_asgi_app=http_application)
+
+# Excludes the loaded modules from full garbage collections, which pause every request and socket.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()

@@ -1,3 +1,4 @@
+from functools import cached_property
 from typing import Any
 from uuid import UUID
 
@@ -10,7 +11,7 @@ from apps.exercises.choices import BodyRegion, Equipment, MediaType
 from apps.exercises.models import Exercise, FavoriteExercise
 from apps.media.models import MediaFile, MediaKind
 from apps.media.paths import Rendition
-from apps.media.signing import build_media_url
+from apps.media.signing import build_relative_media_url
 
 MAX_IMAGE_COUNT = 4
 
@@ -68,7 +69,11 @@ class ExerciseSerializer(serializers.ModelSerializer[Exercise]):
         return self._build_url(exercise.media_keys[0], Rendition.VIDEO)
 
     def _build_url(self, key: UUID, rendition: Rendition) -> str:
-        return build_media_url(self.context["request"], key, rendition)
+        return self._base_url + build_relative_media_url(key, rendition)
+
+    @cached_property
+    def _base_url(self) -> str:
+        return str(self.context["request"].build_absolute_uri("/"))
 
 
 class CatalogExerciseSerializer(ExerciseSerializer):

@@ -1,6 +1,7 @@
 """Storage paths. They derive from the media key alone, so building a URL needs no query."""
 
 from enum import StrEnum
+from functools import lru_cache
 from hashlib import sha256
 from uuid import NAMESPACE_OID, UUID, uuid5
 
@@ -32,6 +33,8 @@ def get_storage_directory(key: UUID) -> str:
     return f"{PUBLIC_DIRECTORY if is_public_key(key) else PRIVATE_DIRECTORY}/{key}"
 
 
+# A list of exercises asks for the same four paths of each built-in exercise in every response.
+@lru_cache(maxsize=4096)
 def get_storage_path(key: UUID, rendition: Rendition) -> str:
     # Public images are drawings, and uploaded images are photos.
     image_extension = "webp" if is_public_key(key) else "jpg"

@@ -14,11 +14,19 @@ SIGNING_INTERVAL_SECONDS = 30 * 60
 
 
 def build_media_url(request: HttpRequest, key: UUID, rendition: Rendition) -> str:
-    url = request.build_absolute_uri("/") + f"media/{get_storage_path(key, rendition)}"
+    return request.build_absolute_uri("/") + build_relative_media_url(key, rendition)
+
+
+def build_relative_media_url(key: UUID, rendition: Rendition) -> str:
+    url = f"media/{get_storage_path(key, rendition)}"
     if is_public_key(key):
         return url
-    expires_at = (int(time.time()) // SIGNING_INTERVAL_SECONDS + 2) * SIGNING_INTERVAL_SECONDS
-    return f"{url}?signature={_get_signer(key).sign(str(expires_at))}"
+    return f"{url}?signature={_get_signer(key).sign(str(get_signature_expiry()))}"
+
+
+def get_signature_expiry() -> int:
+    """Return the Unix time at which a URL that is signed now expires."""
+    return (int(time.time()) // SIGNING_INTERVAL_SECONDS + 2) * SIGNING_INTERVAL_SECONDS
 
 
 def is_signature_valid(key: UUID, signature: str) -> bool:

@@ -12,8 +12,8 @@ from uuid import UUID
 import socketio
 from django.conf import settings
 from django.db import transaction
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 
+from apps.common.renderers import JSONRenderer
 from apps.realtime.rooms import get_session_room, get_user_room
 
 REDIS_OPTIONS = {"socket_connect_timeout": 0.5, "socket_timeout": 0.5}
@@ -32,18 +32,13 @@ def get_publisher() -> socketio.RedisManager:
     return socketio.RedisManager(settings.REDIS_URL, write_only=True, redis_options=REDIS_OPTIONS)
 
 
-def emit_event(
-    event: Event, payload: Mapping[str, object], *, user_ids: Iterable[UUID | None]
-) -> None:
-    """Send `payload`, rendered like a response body, to the sockets of `user_ids`.
-
-    None, the user id of a patient who has not joined, is skipped.
-    """
-    rooms = [get_user_room(user_id) for user_id in user_ids if user_id is not None]
+def emit_event(event: Event, payload: Mapping[str, object], *, user_ids: Iterable[UUID]) -> None:
+    """Send `payload`, rendered like a response body, to the sockets of `user_ids`."""
+    rooms = [get_user_room(user_id) for user_id in user_ids]
     if not rooms:
         # Socket.IO would broadcast to every socket.
         return
-    data = json.loads(CamelCaseJSONRenderer().render(payload))
+    data = json.loads(JSONRenderer().render(payload))
     transaction.on_commit(lambda: get_publisher().emit(event.value, data, to=rooms), robust=True)
 
 
