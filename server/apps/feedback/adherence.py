@@ -4,8 +4,7 @@ from collections import Counter
 from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
-from fractions import Fraction
-from math import floor
+from math import lcm
 from typing import TypedDict
 
 WEEK_DAY_COUNT = 7
@@ -55,7 +54,8 @@ class History:
 
 def list_dates(last_date: date, day_count: int) -> list[date]:
     """Return `day_count` consecutive dates that end on `last_date`, oldest first."""
-    return [last_date - timedelta(days=offset) for offset in reversed(range(day_count))]
+    end_ordinal = last_date.toordinal() + 1
+    return [date.fromordinal(ordinal) for ordinal in range(end_ordinal - day_count, end_ordinal)]
 
 
 def list_window_dates(history: History, today: date, day_count: int) -> list[date]:
@@ -102,14 +102,14 @@ def score_day(history: History, day: date) -> Score:
 
 def compute_mean_percent(scores: Iterable[Score]) -> int | None:
     """Average the ratios of the scheduled days and round once, half up. None if there is none."""
-    ratios = [
-        Fraction(score.completed_count, score.scheduled_count)
-        for score in scores
-        if score.scheduled_count > 0
-    ]
-    if not ratios:
+    days = [score for score in scores if score.scheduled_count > 0]
+    if not days:
         return None
-    return floor(sum(ratios) * Fraction(100, len(ratios)) + Fraction(1, 2))
+    # Integers over a common denominator are as exact as `Fraction`, and several times faster.
+    multiple = lcm(*(day.scheduled_count for day in days))
+    numerator = sum(day.completed_count * multiple // day.scheduled_count for day in days)
+    denominator = multiple * len(days)
+    return (100 * numerator + denominator // 2) // denominator
 
 
 def compute_daily_adherence(history: History, today: date, day: date) -> int | None:

@@ -107,9 +107,12 @@ def build_patient_summaries(therapist: User, statuses: Collection[str]) -> list[
 def _load_histories(patients: Sequence[Patient]) -> dict[UUID, History]:
     patient_ids = [patient.id for patient in patients]
     earliest_today = min(patient.get_today() for patient in patients)
+    week_start = earliest_today - timedelta(weeks=1)
     lookback_start = earliest_today - timedelta(days=MISSED_DAYS_LOOKBACK_DAY_COUNT)
-    revisions = load_revisions(patient_ids, since=lookback_start)
-    scores = load_feedback_scores(patient_ids, since=earliest_today - timedelta(weeks=1))
+    scores = load_feedback_scores(patient_ids, since=week_start)
+    # Missed days count from the last feedback, so a recent entry makes older revisions irrelevant.
+    revisions = load_revisions(list(scores), since=week_start)
+    revisions |= load_revisions(list(set(patient_ids) - set(scores)), since=lookback_start)
     return {
         patient.id: History(patient.joined_on, revisions[patient.id], scores[patient.id])
         for patient in patients

@@ -18,6 +18,11 @@ from apps.reports.patient_summaries.serializers import (
 from apps.reports.patient_summaries.summaries import build_patient_summaries
 
 
+class PatientSummaryPagination(OffsetPagination):
+    # Each page summarizes the whole caseload in order to sort it, so one large page is cheapest.
+    max_limit = 1000
+
+
 class PatientSummaryListView(APIView):
     permission_classes = [IsTherapist]
 
@@ -46,7 +51,7 @@ class PatientSummaryListView(APIView):
             statuses=statuses,
             needs_review=query.validated_data.get("needs_review"),
         )
-        paginator = OffsetPagination()
+        paginator = PatientSummaryPagination()
         page: dict[str, object] = {
             "results": paginator.paginate_queryset(matches, request),
             "next": paginator.get_next_link(),
