@@ -343,6 +343,12 @@ paths:
       description: The therapist's whole library with each exercise's search words,
         for offline use.
       parameters:
+      - in: header
+        name: If-None-Match
+        schema:
+          type: string
+        description: A page's `ETag`, which changes whenever any page of the catalog
+          does.
       - name: cursor
         required: false
         in: query
@@ -366,6 +372,8 @@ paths:
               schema:
                 $ref: '#/components/schemas/PaginatedCatalogExerciseList'
           description: ''
+        '304':
+          description: No response body
         default:
           description: Any 4xx or 5xx response.
           content:
@@ -2120,6 +2128,12 @@ components:
         periodAdherence:
           type: integer
           nullable: true
+        leadingDay:
+          allOf:
+          - $ref: '#/components/schemas/AdherenceDay'
+          nullable: true
+          description: The day before `days`, on which a period that ends yesterday
+            starts.
         days:
           type: array
           items:
@@ -2131,6 +2145,7 @@ components:
       required:
       - days
       - exercises
+      - leadingDay
       - periodAdherence
       - sevenDayAdherence
     AdherenceDay:

@@ -13,6 +13,7 @@ async function handleRequest(request) {
     query: Object.fromEntries(url.searchParams),
     body: text ? JSON.parse(text) : undefined,
     authorization: request.headers.get("Authorization"),
+    headers: request.headers,
   };
   route.requests.push(received);
   const result =

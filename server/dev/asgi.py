@@ -8,5 +8,9 @@ from starlette.middleware.cors import CORSMiddleware
 from config import asgi
 
 application = CORSMiddleware(
-    asgi.application, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
+    asgi.application,
+    allow_origins=["*"],
+    allow_methods=["*"],
+    allow_headers=["*"],
+    expose_headers=["ETag"],
 )

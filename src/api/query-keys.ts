@@ -18,6 +18,7 @@ const queryKeys = {
 
   exercises: ["exercises"],
   exerciseCatalog: ["exercises", "catalog"],
+  exerciseCatalogEtag: ["exercise-catalog-etag"],
   exerciseSearch: (parameters: object) =>
     ["exercises", "search", parameters] as const,
   exercise: (exerciseId: string) => ["exercises", exerciseId] as const,

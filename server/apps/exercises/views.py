@@ -2,8 +2,8 @@ from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 from django.utils.decorators import method_decorator
-from django.views.decorators.gzip import gzip_page
-from drf_spectacular.utils import extend_schema
+from django.views.decorators.http import etag
+from drf_spectacular.utils import OpenApiParameter, extend_schema
 from rest_framework import generics, status
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -13,6 +13,7 @@ from apps.accounts.authentication import get_request_user
 from apps.accounts.permissions import IsClinicAdmin, IsTherapist
 from apps.common.pagination import CursorPagination, OffsetPagination
 from apps.common.views import validate_body
+from apps.exercises.catalog import compute_catalog_etag
 from apps.exercises.filters import ExerciseFilterSet
 from apps.exercises.models import (
     SEARCH_FIELDS,
@@ -69,7 +70,17 @@ class ExerciseListView(generics.ListAPIView[Exercise]):
         return Response(self.get_serializer(exercise).data, status.HTTP_201_CREATED)
 
 
-@method_decorator(gzip_page, name="dispatch")
+@extend_schema(
+    parameters=[
+        OpenApiParameter(
+            "If-None-Match",
+            location=OpenApiParameter.HEADER,
+            description="A page's `ETag`, which changes whenever any page of the catalog does.",
+        )
+    ],
+    responses={200: CatalogExerciseSerializer(many=True), 304: None},
+)
+@method_decorator(etag(compute_catalog_etag), name="get")
 class ExerciseCatalogView(generics.ListAPIView[Exercise]):
     """The therapist's whole library with each exercise's search words, for offline use."""
 
@@ -80,7 +91,7 @@ class ExerciseCatalogView(generics.ListAPIView[Exercise]):
 
     def get_queryset(self) -> ExerciseQuerySet:
         library = Exercise.objects.filter_library(get_request_user(self.request))
-        return library.defer("aliases", "phrase_keys", "search_vector")
+        return library.defer("aliases", *(set(SEARCH_FIELDS) - {"search_text"}))
 
 
 class FavoriteExerciseListView(generics.ListAPIView[FavoriteExercise]):
