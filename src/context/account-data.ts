@@ -1,5 +1,8 @@
-import type { QueryClient } from "@tanstack/react-query";
-import { persistQueryClient } from "@tanstack/react-query-persist-client";
+import type { QueryCacheNotifyEvent, QueryClient } from "@tanstack/react-query";
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from "@tanstack/react-query-persist-client";
 import { Image } from "expo-image";
 
 import { createQueryClient, shouldPersistQuery } from "@/api/query-client";
@@ -27,18 +30,31 @@ type Account = {
   stopPersisting: () => void;
 };
 
+function isDataChange(event: QueryCacheNotifyEvent): boolean {
+  return (
+    event.type === "removed" ||
+    (event.type === "updated" &&
+      ["success", "setState"].includes(event.action.type))
+  );
+}
+
 async function openAccount(userId: string): Promise<Account> {
   const database = await openDatabase(userId);
   reloadAccountStores();
 
   const queryClient = createQueryClient();
-  const [stopPersisting, restoration] = persistQueryClient({
+  const persistOptions = {
     queryClient,
     persister: createQueryPersister(database),
     dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-  });
+  };
   // An unreadable cache is discarded and fetched again.
-  await restoration.catch(reportError);
+  await persistQueryClientRestore(persistOptions).catch(reportError);
+  // A save scans the whole cache. `persistQueryClient` saves on every event, which makes
+  // invalidating all queries quadratic.
+  const stopPersisting = queryClient.getQueryCache().subscribe((event) => {
+    if (isDataChange(event)) void persistQueryClientSave(persistOptions);
+  });
   return { userId, database, queryClient, stopPersisting };
 }
 

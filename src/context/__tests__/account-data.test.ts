@@ -32,6 +32,16 @@ beforeEach(async () => {
 
 afterEach(closeDatabase);
 
+it("does not rescan the cache when a query is invalidated", () => {
+  const queryCache = account.queryClient.getQueryCache();
+  const query = queryCache.find({ queryKey: ["programs"] });
+  const scanSpy = jest.spyOn(queryCache, "getAll");
+
+  query.invalidate();
+
+  expect(scanSpy).not.toHaveBeenCalled();
+});
+
 describe("after a restart", () => {
   it("restores cached queries", async () => {
     const { queryClient } = await restartApp(account);
