@@ -55,6 +55,13 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
     { name: "screens", testDir: "e2e/screens", testMatch: "*.screens.ts" },
+    {
+      name: "benchmark",
+      testDir: "e2e/benchmarks",
+      testMatch: "*.benchmark.ts",
+      workers: 1,
+      timeout: 300_000,
+    },
   ],
   webServer: [
     apiServer,

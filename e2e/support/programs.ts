@@ -24,20 +24,24 @@ async function buildItem(therapist, { name, ...overrides }) {
   };
 }
 
-/** Assigns a program that starts today. Each of `items` names its exercise. */
-async function assignProgram(
+/** Creates a draft that starts today. Each of `items` names its exercise. */
+async function createDraftProgram(
   therapist,
   patient,
   { items = DEFAULT_ITEMS, ...fields } = {}
 ) {
-  const draft = await callApi(therapist, "POST /programs", {
+  return callApi(therapist, "POST /programs", {
     patientId: patient.id,
     title: "Knee, weeks 3–6",
     startDate: patient.today,
     items: await Promise.all(items.map((item) => buildItem(therapist, item))),
     ...fields,
   });
+}
+
+async function assignProgram(therapist, patient, fields = {}) {
+  const draft = await createDraftProgram(therapist, patient, fields);
   return callApi(therapist, `POST /programs/${draft.id}/assign`);
 }
 
-export { assignProgram };
+export { assignProgram, createDraftProgram };
