@@ -12,7 +12,7 @@ from apps.exercises.search.normalization import normalize_text
 from apps.exercises.search.spelling import correct_words
 from apps.exercises.search.vocabulary import Vocabulary
 from apps.exercises.search.word_forms import (
-    GOAL_WORDS,
+    OPTIONAL_WORDS,
     build_phrase_key,
     get_stem,
     remove_stop_words,
@@ -51,7 +51,18 @@ def search_exercises(library: ExerciseQuerySet, query: str) -> ExerciseQuerySet:
     condition |= Q(normalized_name_ar__trigram_word_similar=text)
     if len(terms) >= MIN_PARTIAL_MATCH_WORD_COUNT:
         condition |= _match_tsquery(_join_all_but_one(terms))
-    return _rank_matches(library.filter(condition), text, terms)
+    matches = library.filter(condition)
+    if matches.exists():
+        return _rank_matches(matches, text, terms)
+
+    return _rank_matches(_filter_by_rarest_term(library, terms), text, terms)
+
+
+def _filter_by_rarest_term(library: ExerciseQuerySet, terms: list[Term]) -> ExerciseQuerySet:
+    """Return the matches of the term that has the fewest, among the terms that have any."""
+    querysets = [library.filter(_match_tsquery(_format_term(term))) for term in terms]
+    match_counts = {queryset: count for queryset in querysets if (count := queryset.count())}
+    return min(match_counts, key=lambda queryset: match_counts[queryset], default=library.none())
 
 
 def _match_tsquery(tsquery: str) -> Q:
@@ -61,7 +72,7 @@ def _match_tsquery(tsquery: str) -> Q:
 def _rank_matches(matches: ExerciseQuerySet, text: str, terms: list[Term]) -> ExerciseQuerySet:
     name_column = "normalized_name_en" if text.isascii() else "normalized_name_ar"
     vector_match = "search_vector @@ to_tsquery('simple', %s)"
-    goal_words = sorted(GOAL_WORDS.intersection(text.split()))
+    optional_words = sorted(OPTIONAL_WORDS.intersection(text.split()))
     # SQL with one parameter each, most significant first. As ORM expressions, these take longer
     # to compile than the whole query takes to run.
     criteria = [
@@ -69,10 +80,11 @@ def _rank_matches(matches: ExerciseQuerySet, text: str, terms: list[Term]) -> Ex
         ("%s = ANY(phrase_keys)", build_phrase_key(text.split())),
         (f"starts_with({name_column}, %s)", text),
         (vector_match, _join_within_phrase(terms, Weight.BODY_REGION)),
-        *((vector_match, _format_term({word})) for word in goal_words),
+        *((vector_match, _format_term({word})) for word in optional_words),
         (vector_match, _join_within_phrase(terms, Weight.NAME)),
         (vector_match, _join_within_phrase(terms, Weight.NAME + Weight.ALIAS)),
         (vector_match, _join_all_but_one(terms, Weight.BODY_REGION)),
+        *((vector_match, _format_whole_term(term)) for term in terms),
         (f"similarity({name_column}, %s)", text),
     ]
     rank = RawSQL(", ".join(sql for sql, _ in criteria), [parameter for _, parameter in criteria])
@@ -90,6 +102,11 @@ def _join_all_but_one(terms: list[Term], weights: str = "") -> str:
 
 def _join_within_phrase(terms: list[Term], weights: str) -> str:
     return " <0> ".join(_format_term(term, weights) for term in terms)
+
+
+def _format_whole_term(term: Term) -> str:
+    """Return a tsquery without prefix matching: "quad" matches "quads" but not "quadruped"."""
+    return " | ".join(sorted(map(get_stem, term)))
 
 
 def _format_term(term: Term, weights: str = "") -> str:

@@ -5,11 +5,16 @@ from functools import lru_cache
 
 from apps.exercises.search.normalization import normalize_text
 
-# True of many exercises but written in few, so "knee strengthening" would find almost nothing.
-GOAL_WORDS = frozenset(
-    normalize_text("strength strengthen strengthening range motion rom تقوية لتقوية").split()
+# Goals, manners and sides are true of many exercises but written in few, so "knee strengthening"
+# or "left knee bend" would find almost nothing. They affect only the ranking.
+OPTIONAL_WORDS = frozenset(
+    normalize_text(
+        "strength strengthen strengthening range motion rom movement movements position "
+        "gentle basic simple left right lt rt "
+        "تقوية لتقوية يمين يسار شمال اليمين اليسار الشمال الأيمن الأيسر اليمنى اليسرى"
+    ).split()
 )
-STOP_WORDS = GOAL_WORDS | frozenset(
+STOP_WORDS = OPTIONAL_WORDS | frozenset(
     normalize_text(
         "a an and at by for from in into of on or the to using with your "
         "exercise exercises workout rehab rehabilitation "
@@ -17,6 +22,9 @@ STOP_WORDS = GOAL_WORDS | frozenset(
         "تمرين تمارين التمرين التمارين تأهيل"
     ).split()
 )
+
+# 3x10, x10, 30s and 10reps. The x1 and x2 of "VOR x1" are part of a name.
+_DOSAGE = re.compile(r"\d+x\d*|x\d{2,}|\d+(?:s|secs?|reps?)")
 
 # The article, alone or after the clitics and, then, with, like, on and for.
 _ARABIC_ARTICLE = re.compile(r"^[وف]?(?:[بكع]?ال|لل)(?=..)")
@@ -38,8 +46,8 @@ _ENGLISH_SUFFIX_RULES = [
 
 
 def remove_stop_words(words: list[str]) -> list[str]:
-    """Return `words` without stop words, or unchanged if it has nothing else."""
-    return [word for word in words if word not in STOP_WORDS] or words
+    """Return `words` without stop words and dosages, or unchanged if it has nothing else."""
+    return [word for word in words if not (word in STOP_WORDS or _DOSAGE.fullmatch(word))] or words
 
 
 def strip_article(word: str) -> str:

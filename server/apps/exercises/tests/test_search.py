@@ -94,6 +94,30 @@ def test_stop_words_are_ignored(list_names, query):
     assert list_names(q=query) == ["Straight leg raise"]
 
 
+@pytest.mark.parametrize("query", ["left leg raise", "rt leg raise", "رفع الساق اليمنى"])
+def test_side_is_ignored(list_names, query):
+    ExerciseFactory(
+        name_en="Left or right hip raise", name_ar="رفع اليد اليمنى", body_region="core"
+    )
+
+    assert list_names(q=query) == ["Straight leg raise"]
+
+
+@pytest.mark.parametrize("query", ["bridges 3x10", "bridges x15", "30s bridges", "bridges 10reps"])
+def test_dosage_is_ignored(list_names, query):
+    ExerciseFactory(name_en="Plank", aliases=["3x10 x15 30s 10reps"])
+    ExerciseFactory(name_en="Hip lift", aliases=["bridge"])
+
+    assert list_names(q=query) == ["Bridge", "Hip lift"]
+
+
+def test_multiplier_in_a_name_is_not_a_dosage(list_names):
+    ExerciseFactory(name_en="Steady gaze", aliases=["VOR x1"])
+    ExerciseFactory(name_en="Moving target", aliases=["VOR x2"])
+
+    assert list_names(q="vor x2") == ["Moving target"]
+
+
 @pytest.mark.parametrize(
     "query", ["claf", "calf strech", "calff stretch", "czlf stretch", "calf srtet", "الرلبة"]
 )
@@ -113,6 +137,21 @@ def test_two_typos_match_by_trigrams(list_names):
 
 def test_one_unknown_word_of_three_is_ignored(list_names):
     assert list_names(q="gentle supine slr") == ["Straight leg raise"]
+
+
+def test_rarest_word_matches_when_no_exercise_has_most_words(list_names):
+    ExerciseFactory(name_en="Feet-together stand", aliases=["Romberg"])
+    ExerciseFactory(name_en="Eye tracking")
+    ExerciseFactory(name_en="Eye jumps")
+
+    assert list_names(q="eyes closed romberg") == ["Feet-together stand"]
+
+
+def test_whole_word_ranks_above_prefix(list_names):
+    ExerciseFactory(name_en="Bird dog", aliases=["quadruped reach"])
+    ExerciseFactory(name_en="Thigh squeeze", aliases=["static quads"])
+
+    assert list_names(q="quad") == ["Thigh squeeze", "Bird dog"]
 
 
 def test_exact_name_ranks_first(list_names):
