@@ -1,4 +1,6 @@
-import { TextInput } from "react-native";
+import { AccessibilityInfo, TextInput } from "react-native";
+
+import { emulateFontScale } from "./font-scale";
 
 /** Closes the gaps between react-native-web and a phone that the app would otherwise meet. */
 function adaptBrowser(): void {
@@ -6,6 +8,12 @@ function adaptBrowser(): void {
   Object.assign(TextInput.State, {
     currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
   });
+
+  // A sheet calls this to move a screen reader's focus; react-native-web lacks it.
+  Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => {} });
+
+  const storedFontScale = localStorage.getItem("fontScale");
+  if (storedFontScale) emulateFontScale(Number(storedFontScale));
 
   const styleSheet = new CSSStyleSheet();
   // On a phone, a multiline input starts one line high and grows with its text.

@@ -11,6 +11,7 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+  ...jest.requireActual("./fakes/bottom-sheet"),
 }));
 jest.mock("expo-crypto", () => {
   const { randomBytes, randomUUID } = jest.requireActual("node:crypto");

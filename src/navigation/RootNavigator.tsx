@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import {
   DarkTheme,
   DefaultTheme,
@@ -11,6 +10,7 @@ import type { ReactElement } from "react";
 import { useColorScheme } from "react-native";
 
 import { createQueryClient } from "@/api/query-client";
+import { SheetProvider } from "@/components/ui/SheetProvider";
 import { AccountContext } from "@/context/account-context";
 import { useOptionalAccount } from "@/context/auth-store";
 import { useColors } from "@/hooks/theme/colors";
@@ -66,9 +66,9 @@ function RootNavigator(): ReactElement {
           </AccountContext>
         </QueryClientProvider>
       : <QueryClientProvider client={signedOutQueryClient}>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <AuthNavigator />
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </QueryClientProvider>
       }
     </NavigationContainer>

@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { ReactElement } from "react";
 
+import { SheetProvider } from "@/components/ui/SheetProvider";
 import { UserContext } from "@/context/user-context";
 import { useMe } from "@/hooks/account/me";
 import { AccountLoadingScreen } from "@/screens/common/AccountLoadingScreen";
@@ -16,11 +16,11 @@ function SignedInNavigator(): ReactElement {
   return (
     <UserContext value={user}>
       {/* Sheets render here, so their content can read the account and the user. */}
-      <BottomSheetModalProvider>
+      <SheetProvider>
         {user.role === "therapist" ?
           <TherapistNavigator />
         : <PatientNavigator />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </UserContext>
   );
 }

@@ -1,10 +1,10 @@
-import { type ReactElement, useRef, useState } from "react";
+import { type ReactElement, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { type FlatList, ScrollView, StyleSheet, View } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import { type FlatList, ScrollView, StyleSheet } from "react-native";
 
 import { Banner } from "@/components/ui/Banner";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { KeyboardAvoidingArea } from "@/components/ui/KeyboardAvoidingArea";
 import { QueryView } from "@/components/ui/QueryView";
 import { spacing } from "@/constants/theme";
 import { useUser } from "@/context/user-context";
@@ -28,71 +28,51 @@ function MessageThread({
   const { role } = useUser();
   const historyQuery = useMessageHistory(patientId);
   const rows = useThreadRows(patientId);
-  const containerRef = useRef<View>(null);
   const listRef = useRef<FlatList<ThreadRow>>(null);
-  const [topOffset, setTopOffset] = useState(0);
   useReadReceipt(patientId);
-
-  // `automaticOffset` asks the native view, whose position is wrong while its screen is opening.
-  function measureTopOffset(): void {
-    containerRef.current?.measure((_x, _y, _width, _height, _pageX, pageY) =>
-      setTopOffset(pageY)
-    );
-  }
 
   function scrollToLatest(): void {
     listRef.current?.scrollToOffset({ offset: 0 });
   }
 
   return (
-    <View
-      ref={containerRef}
-      onLayout={measureTopOffset}
-      style={styles.container}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={topOffset}
-        style={styles.container}
-      >
-        {rows.length > 0 ?
-          <MessageList
-            patientId={patientId}
-            rows={rows}
-            listRef={listRef}
-            onScrollToLatest={scrollToLatest}
-          />
-        : <ScrollView
-            keyboardDismissMode="on-drag"
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.emptyContent}
-          >
-            <QueryView query={historyQuery} skeleton={<ThreadSkeleton />}>
-              {() => (
-                <EmptyState
-                  illustration="messages"
-                  title={t("messages.empty.title")}
-                  message={isReadOnly ? undefined : t(`messages.empty.${role}`)}
-                />
-              )}
-            </QueryView>
-          </ScrollView>
-        }
-        {isReadOnly ?
-          <Banner
-            tone="neutral"
-            icon="lock"
-            message={t("messages.readOnly")}
-            style={styles.readOnlyNotice}
-          />
-        : <Composer patientId={patientId} onSend={scrollToLatest} />}
-      </KeyboardAvoidingView>
-    </View>
+    <KeyboardAvoidingArea>
+      {rows.length > 0 ?
+        <MessageList
+          patientId={patientId}
+          rows={rows}
+          listRef={listRef}
+          onScrollToLatest={scrollToLatest}
+        />
+      : <ScrollView
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.emptyContent}
+        >
+          <QueryView query={historyQuery} skeleton={<ThreadSkeleton />}>
+            {() => (
+              <EmptyState
+                illustration="messages"
+                title={t("messages.empty.title")}
+                message={isReadOnly ? undefined : t(`messages.empty.${role}`)}
+              />
+            )}
+          </QueryView>
+        </ScrollView>
+      }
+      {isReadOnly ?
+        <Banner
+          tone="neutral"
+          icon="lock"
+          message={t("messages.readOnly")}
+          style={styles.readOnlyNotice}
+        />
+      : <Composer patientId={patientId} onSend={scrollToLatest} />}
+    </KeyboardAvoidingArea>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
   emptyContent: { flexGrow: 1 },
   readOnlyNotice: {
     marginVertical: spacing.sm,

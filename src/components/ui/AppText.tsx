@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import {
   type StyleProp,
   StyleSheet,
@@ -18,13 +18,14 @@ import {
 } from "@/constants/theme";
 import { useColors } from "@/hooks/theme/colors";
 import { type Direction, useDirection } from "@/i18n/language";
-import { getEndEdge, getStartEdge } from "@/utils/text-direction";
+import { getEndEdge, getStartEdge, hasRtlLetter } from "@/utils/text-direction";
 
 /** The text node is always laid out left to right, so these belong on a parent view. */
 type DirectionalStyleName =
   "start" | "end" | `${"margin" | "padding"}${"Start" | "End"}`;
 
 type AppTextProps = Omit<TextProps, "style"> & {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
@@ -57,6 +58,10 @@ function AppText({
   const layoutDirection = useDirection();
   const writingDirection = direction ?? layoutDirection;
   const fontSize = StyleSheet.flatten(style)?.fontSize ?? fontSizes[variant];
+  const { children } = textProps;
+  // An Arabic name in an English sentence needs the taller line too, or its lower dots are cut off.
+  const hasRtlText = typeof children === "string" && hasRtlLetter(children);
+  const lineHeightRatio = lineHeightRatios[hasRtlText ? "rtl" : writingDirection];
   const alignments = {
     start: getStartEdge(layoutDirection),
     center: "center",
@@ -68,7 +73,7 @@ function AppText({
     color: colors[color],
     fontFamily: fontFamilies[weight],
     fontSize,
-    lineHeight: Math.round(fontSize * lineHeightRatios[writingDirection]),
+    lineHeight: Math.round(fontSize * lineHeightRatio),
     // React Native swaps "left" and "right" in a right-to-left text node.
     // A left-to-right node keeps them physical on every platform.
     direction: "ltr",

@@ -5,7 +5,12 @@ import {
   type Ref,
   useContext,
 } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+} from "react-native";
 
 import {
   fontFamilies,
@@ -42,8 +47,11 @@ function AppTextInput({
   const writingDirection =
     direction ?? getTextDirection(inputProps.value ?? "", layoutDirection);
   const fontSize = StyleSheet.flatten(style)?.fontSize ?? fontSizes.body;
-  // The font's own line height cuts off the dots under Arabic letters.
-  const needsLineHeight = inputProps.multiline || writingDirection === "rtl";
+  // The font's own line height cuts off the dots under Arabic letters. In a single-line input,
+  // iOS adds any extra height above the text, which only moves it off center.
+  const needsLineHeight =
+    inputProps.multiline ||
+    (writingDirection === "rtl" && Platform.OS !== "ios");
   const lineHeight =
     needsLineHeight ?
       Math.round(fontSize * lineHeightRatios[writingDirection])

@@ -7,7 +7,9 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { radius, sizes, spacing, type Tone, tones } from "@/constants/theme";
+import { useAnnouncement } from "@/hooks/app/announcement";
 import { useColors } from "@/hooks/theme/colors";
+import { joinDetails } from "@/i18n/format";
 
 type BannerProps = {
   message: string;
@@ -39,6 +41,7 @@ function Banner({
   const { t } = useTranslation();
   const colors = useColors();
   const { foreground, background } = tones[tone];
+  useAnnouncement(tone === "danger" ? joinDetails([title, message]) : null);
 
   return (
     <View

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+// A sheet's pan gesture would cancel the scrolling of React Native's own scroll view.
+import { ScrollView } from "react-native-gesture-handler";
 
 import { spacing } from "@/constants/theme";
 

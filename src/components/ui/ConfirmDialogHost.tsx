@@ -1,6 +1,6 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { Modal, ScrollView, View } from "react-native";
+import { Keyboard, Modal, ScrollView, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -13,6 +13,11 @@ function ConfirmDialogHost(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const confirmation = useConfirmation();
+
+  // The keyboard would cover the dialog's buttons.
+  useEffect(() => {
+    if (confirmation) Keyboard.dismiss();
+  }, [confirmation]);
 
   if (!confirmation) {
     return null;

@@ -1,6 +1,11 @@
 import { BottomSheetModal } from "@gorhom/bottom-sheet";
 import { type ReactElement, useEffect, useEffectEvent, useRef } from "react";
-import { BackHandler, Keyboard } from "react-native";
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  type Text,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SheetBackdrop } from "@/components/ui/SheetBackdrop";
@@ -10,6 +15,7 @@ import {
   type SheetContentProps,
 } from "@/components/ui/SheetContent";
 import { spacing } from "@/constants/theme";
+import { registerOpenSheet } from "@/context/sheet-store";
 
 type SheetProps = SheetContentProps & { isOpen: boolean };
 
@@ -26,6 +32,7 @@ function Sheet({ isOpen, ...contentProps }: SheetProps): ReactElement | null {
 function PresentedSheet(props: SheetContentProps): ReactElement {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<Text>(null);
 
   const handleBackPress = useEffectEvent((): boolean => {
     props.onClose();
@@ -47,6 +54,14 @@ function PresentedSheet(props: SheetContentProps): ReactElement {
     return () => subscription.remove();
   }, []);
 
+  useEffect(() => registerOpenSheet(), []);
+
+  function focusTitle(snapIndex: number): void {
+    if (snapIndex === 0 && titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, "focus");
+    }
+  }
+
   function handleDismiss(): void {
     // The library also reports the dismissal that follows an unmount, when the ref is null.
     if (modalRef.current) {
@@ -57,6 +72,7 @@ function PresentedSheet(props: SheetContentProps): ReactElement {
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={focusTitle}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + spacing.md}
@@ -69,7 +85,7 @@ function PresentedSheet(props: SheetContentProps): ReactElement {
       accessibilityRole={null}
       accessibilityLabel={null}
     >
-      <SheetContent {...props} />
+      <SheetContent {...props} titleRef={titleRef} />
     </BottomSheetModal>
   );
 }

@@ -1,10 +1,10 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { type Text, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/IconButton";
+import { SheetScrollView } from "@/components/ui/SheetScrollView";
 import { UserText } from "@/components/ui/UserText";
 import { spacing } from "@/constants/theme";
 import { IsInsideSheetContext } from "@/context/sheet-context";
@@ -29,7 +29,8 @@ function SheetContent({
   onClose,
   footer,
   children,
-}: SheetContentProps): ReactElement {
+  titleRef,
+}: SheetContentProps & { titleRef: Ref<Text> }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -41,38 +42,36 @@ function SheetContent({
       <View
         role="dialog"
         aria-modal
+        // A native view does not read `aria-modal`.
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={styles.container}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            style={[
-              styles.content,
-              { paddingBottom: footerHeight + spacing.xs },
-            ]}
-          >
-            <View style={styles.header}>
-              <View style={styles.titles}>
-                <UserText role="heading" variant="heading">
-                  {title}
+        <SheetScrollView
+          bottomInset={footerHeight}
+          contentStyle={styles.content}
+        >
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <UserText ref={titleRef} role="heading" variant="heading">
+                {title}
+              </UserText>
+              {!!subtitle && (
+                <UserText variant="label" color="textMuted">
+                  {subtitle}
                 </UserText>
-                {!!subtitle && (
-                  <UserText variant="label" color="textMuted">
-                    {subtitle}
-                  </UserText>
-                )}
-              </View>
-              <IconButton
-                icon="xmark"
-                variant="secondary"
-                label={t("common.close")}
-                onPress={onClose}
-              />
+              )}
             </View>
-            {children}
+            <IconButton
+              icon="xmark"
+              variant="secondary"
+              label={t("common.close")}
+              onPress={onClose}
+            />
           </View>
-        </BottomSheetScrollView>
+          {children}
+        </SheetScrollView>
         <View
           onLayout={measureFooter}
           style={[

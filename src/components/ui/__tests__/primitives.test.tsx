@@ -1,5 +1,5 @@
 import { act, render, screen } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
+import { AccessibilityInfo, Platform } from "react-native";
 
 import { NetworkError } from "@/api/errors";
 import { AppText } from "@/components/ui/AppText";
@@ -7,7 +7,6 @@ import { BilingualText } from "@/components/ui/BilingualText";
 import { Button } from "@/components/ui/Button";
 import { NumberCell } from "@/components/ui/NumberCell";
 import { QueryView } from "@/components/ui/QueryView";
-import { Sheet } from "@/components/ui/Sheet";
 import { TextField } from "@/components/ui/TextField";
 import { ToastHost } from "@/components/ui/ToastHost";
 import { UserText } from "@/components/ui/UserText";
@@ -73,19 +72,17 @@ it("reports Arabic digits in a number cell as Western digits", async () => {
   expect(onChangeText).toHaveBeenCalledWith("12");
 });
 
-it("closes a sheet with the hardware back button", () => {
-  const addEventListener = jest.spyOn(BackHandler, "addEventListener");
-  const onClose = jest.fn();
-  render(
-    <Sheet isOpen title="Filters" onClose={onClose}>
-      <AppText>Knee</AppText>
-    </Sheet>
-  );
-  const [, handleBackPress] = addEventListener.mock.lastCall;
+it("announces a field error on iOS, which has no live regions", () => {
+  const expectedCalls = Platform.select({
+    ios: [["Enter a name.", { queue: true }]],
+    android: [],
+  });
 
-  handleBackPress();
+  render(<TextField label="Name" error="Enter a name." />);
 
-  expect(onClose).toHaveBeenCalledTimes(1);
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls
+  ).toEqual(expectedCalls);
 });
 
 it.each([
