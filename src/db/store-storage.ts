@@ -1,8 +1,38 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { StateStorage } from "zustand/middleware";
+
+import type { Database } from "@/device/database-driver";
 
 import { getDatabase, isDatabaseOpen } from "./account-database";
 import { storeStates } from "./schema/store-states";
+
+type UpsertStatement = {
+  run: (row: typeof storeStates.$inferInsert) => unknown;
+};
+
+const upsertStatements = new WeakMap<Database, UpsertStatement>();
+
+function prepareUpsertStatement(database: Database): UpsertStatement {
+  return database
+    .insert(storeStates)
+    .values({ name: sql.placeholder("name"), state: sql.placeholder("state") })
+    .onConflictDoUpdate({
+      target: storeStates.name,
+      set: { state: sql`excluded.state` },
+    })
+    .prepare();
+}
+
+/**
+ * Drizzle's Expo driver finalizes no statement, so each one holds its parameters in native memory
+ * until the database closes. A draft is written on every keystroke and must reuse one.
+ */
+function getUpsertStatement(database: Database): UpsertStatement {
+  const statement =
+    upsertStatements.get(database) ?? prepareUpsertStatement(database);
+  upsertStatements.set(database, statement);
+  return statement;
+}
 
 /** zustand storage in the open database. While signed out it is empty and drops writes. */
 const storeStorage: StateStorage = {
@@ -18,11 +48,7 @@ const storeStorage: StateStorage = {
 
   setItem(name, state) {
     if (!isDatabaseOpen()) return;
-    getDatabase()
-      .insert(storeStates)
-      .values({ name, state })
-      .onConflictDoUpdate({ target: storeStates.name, set: { state } })
-      .run();
+    getUpsertStatement(getDatabase()).run({ name, state });
   },
 
   removeItem(name) {

@@ -22,6 +22,8 @@ const databaseDriver: DatabaseDriver = {
     const client = await openDatabaseAsync(fileName);
     // SQLCipher takes the x'…' form as a raw key and skips key derivation.
     await client.execAsync(`PRAGMA key = "x'${hexKey}'"`);
+    // Writes block the JavaScript thread, and this mode needs the fewest disk flushes for each.
+    await client.execAsync("PRAGMA journal_mode = WAL");
     return { database: drizzle(client), close: () => client.closeAsync() };
   },
 

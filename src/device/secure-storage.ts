@@ -1,4 +1,7 @@
+import { randomUUID } from "expo-crypto";
 import * as SecureStore from "expo-secure-store";
+
+import { getFile } from "./file-storage";
 
 type SecureStorage = {
   getItem: (key: string) => Promise<string | null>;
@@ -6,15 +9,25 @@ type SecureStorage = {
   deleteItem: (key: string) => Promise<void>;
 };
 
-// THIS_DEVICE_ONLY keeps tokens and database keys out of backups.
-const OPTIONS: SecureStore.SecureStoreOptions = {
-  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-};
+function loadOrCreateInstallationId(): string {
+  const file = getFile("installation-id");
+  if (!file.exists) file.write(randomUUID());
+  return file.textSync();
+}
+
+function getOptions(): SecureStore.SecureStoreOptions {
+  return {
+    // iOS keeps keychain items after an uninstall. They must not sign the next installation in.
+    keychainService: loadOrCreateInstallationId(),
+    // THIS_DEVICE_ONLY keeps tokens and database keys out of backups.
+    keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  };
+}
 
 const secureStorage: SecureStorage = {
-  getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
-  setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
-  deleteItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  getItem: (key) => SecureStore.getItemAsync(key, getOptions()),
+  setItem: (key, value) => SecureStore.setItemAsync(key, value, getOptions()),
+  deleteItem: (key) => SecureStore.deleteItemAsync(key, getOptions()),
 };
 
 export type { SecureStorage };

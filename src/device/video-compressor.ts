@@ -15,8 +15,8 @@ type VideoCompressor = {
 const MAX_SIDE_PIXELS = 1280;
 
 const videoCompressor: VideoCompressor = {
-  compressVideo: (uri, { signal, onProgress }) =>
-    Video.compress(
+  async compressVideo(uri, { signal, onProgress }) {
+    const outputUri = await Video.compress(
       uri,
       {
         maxSize: MAX_SIDE_PIXELS,
@@ -28,7 +28,12 @@ const videoCompressor: VideoCompressor = {
           ),
       },
       onProgress
-    ),
+    );
+    // When its export fails, as it does in the background, iOS resolves to the input.
+    if (outputUri === uri)
+      throw new Error("Video.compress returned its input uri");
+    return outputUri;
+  },
 };
 
 export type { VideoCompressor };

@@ -27,6 +27,17 @@ it("compresses to 1280 pixels instead of the library's default of 640", async ()
   );
 });
 
+it("rejects when the library returns the uncompressed input", async () => {
+  Video.compress.mockResolvedValueOnce("file:///cache/IMG_1.MOV");
+
+  const pendingUri = videoCompressor.compressVideo("file:///cache/IMG_1.MOV", {
+    signal: new AbortController().signal,
+    onProgress: jest.fn(),
+  });
+
+  await expect(pendingUri).rejects.toThrow("returned its input uri");
+});
+
 it("cancels the native job when the signal aborts", () => {
   const controller = new AbortController();
   videoCompressor.compressVideo("file:///cache/IMG_1.MOV", {
