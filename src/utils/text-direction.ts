@@ -13,7 +13,11 @@ function getTextDirection(
   if (firstLetter === undefined) {
     return fallback;
   }
-  return RTL_LETTER_PATTERN.test(firstLetter) ? "rtl" : "ltr";
+  return hasRtlLetter(firstLetter) ? "rtl" : "ltr";
+}
+
+function hasRtlLetter(text: string): boolean {
+  return RTL_LETTER_PATTERN.test(text);
 }
 
 function getStartEdge(direction: Direction): "left" | "right" {
@@ -29,4 +33,10 @@ function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
-export { getEndEdge, getStartEdge, getTextDirection, isolateLeftToRight };
+export {
+  getEndEdge,
+  getStartEdge,
+  getTextDirection,
+  hasRtlLetter,
+  isolateLeftToRight,
+};

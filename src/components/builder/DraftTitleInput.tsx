@@ -14,7 +14,7 @@ import {
 } from "@/constants/theme";
 import { draftActions } from "@/context/program-draft-store";
 import { useDirection } from "@/i18n/language";
-import { getStartEdge } from "@/utils/text-direction";
+import { getStartEdge, getTextDirection } from "@/utils/text-direction";
 
 type DraftTitleInputProps = {
   title: string;
@@ -40,6 +40,7 @@ function DraftTitleInput({
           accessibilityHint={error}
           value={title}
           placeholder={defaultTitle}
+          direction={getTextDirection(title || defaultTitle, direction)}
           onChangeText={(text) =>
             draftActions.updateDraft({ title: text.replaceAll("\n", " ") })
           }

@@ -40,6 +40,13 @@ function PdfPreview({
     restartView,
   } = usePagination(source?.html);
 
+  function getSubtitle(): string | undefined {
+    if (hasFailed || assetQuery.isLoadingError) return undefined;
+    return pages ?
+        t("pdf.pageCount", { count: pages.pageCount })
+      : t("common.loading");
+  }
+
   function renderPages(): ReactElement {
     if (hasFailed) return <ErrorState error={null} onRetry={restartView} />;
     if (assetQuery.isLoadingError) {
@@ -69,16 +76,7 @@ function PdfPreview({
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={title}
-          subtitle={
-            pages ?
-              t("pdf.pageCount", { count: pages.pageCount })
-            : t("common.loading")
-          }
-        />
-      }
+      header={<ScreenHeader title={title} subtitle={getSubtitle()} />}
       footer={
         <PdfActions
           document={source && pages ? { ...source, html: pages.html } : null}

@@ -61,7 +61,8 @@ function AppText({
   const { children } = textProps;
   // An Arabic name in an English sentence needs the taller line too, or its lower dots are cut off.
   const hasRtlText = typeof children === "string" && hasRtlLetter(children);
-  const lineHeightRatio = lineHeightRatios[hasRtlText ? "rtl" : writingDirection];
+  const lineHeightRatio =
+    lineHeightRatios[hasRtlText ? "rtl" : writingDirection];
   const alignments = {
     start: getStartEdge(layoutDirection),
     center: "center",

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -25,6 +31,10 @@ type EmptyStateProps = {
   style?: StyleProp<ViewStyle>;
 };
 
+/** In a shorter window the illustration shrinks, so that the action shows without scrolling. */
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+const COMPACT_ILLUSTRATION_WIDTH = 104;
+
 function EmptyState({
   illustration,
   title,
@@ -33,9 +43,14 @@ function EmptyState({
   children,
   style,
 }: EmptyStateProps): ReactElement {
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT;
+
   return (
-    <View style={[styles.container, style]}>
-      <Illustration name={illustration} />
+    <View style={[styles.container, isCompact && styles.compact, style]}>
+      <Illustration
+        name={illustration}
+        width={isCompact ? COMPACT_ILLUSTRATION_WIDTH : undefined}
+      />
       <View style={styles.texts}>
         <AppText role="heading" variant="heading" align="center">
           {title}
@@ -61,6 +76,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl,
     paddingHorizontal: spacing.gutter,
   },
+  compact: { gap: spacing.sm, paddingVertical: spacing.sm },
   texts: { gap: spacing.sm, width: "100%", maxWidth: 320 },
   action: { minWidth: 180, marginTop: spacing.sm },
 });

@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 
 import { DraftBar } from "@/components/builder/DraftBar";
 import { LanguageToggle } from "@/components/library/LanguageToggle";
 import { LibraryBrowser } from "@/components/library/LibraryBrowser";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
+import { spacing } from "@/constants/theme";
 import { useLibrarySearchState } from "@/hooks/exercises/library-search-state";
 
 function ExercisePickerScreen(): ReactElement {
@@ -18,10 +20,12 @@ function ExercisePickerScreen(): ReactElement {
         <ScreenHeader
           title={t("builder.addExercises")}
           actions={
-            <LanguageToggle
-              value={searchState.language}
-              onChange={searchState.setLanguage}
-            />
+            <View style={styles.toggle}>
+              <LanguageToggle
+                value={searchState.language}
+                onChange={searchState.setLanguage}
+              />
+            </View>
           }
         />
       }
@@ -31,5 +35,7 @@ function ExercisePickerScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ toggle: { marginEnd: spacing.md } });
 
 export { ExercisePickerScreen };
