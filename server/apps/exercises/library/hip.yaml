@@ -475,17 +475,17 @@
 - id: standing-hip-flexion
   name: { en: Standing knee lift, ar: رفع الركبة وقوفًا }
   position: standing
-  equipment: [chair]
+  equipment: [wall]
   aliases:
     en: [standing hip flexion, standing knee raise, hip and knee bend, hip flex]
     ar: [ثني الورك واقفًا, رفع الركبة لقدام, رفع الركبة لفوق وأنت واقف, تني الفخذ]
   steps:
     en:
-      - Stand tall beside a chair and hold its back.
+      - Stand tall beside a wall with one hand on it.
       - Lift one knee in front of you, no higher than your hip.
       - Lower it slowly.
     ar:
-      - قف منتصبًا بجانب كرسي وأمسك بظهره.
+      - قف منتصبًا بجانب حائط وضع يدك عليه.
       - ارفع إحدى ركبتيك أمامك دون أن تتجاوز مستوى الورك.
       - أنزلها ببطء.
 
@@ -642,7 +642,7 @@
 - id: bed-edge-hip-flexor-stretch
   name: { en: Hip stretch over bed edge, ar: إطالة الورك على حافة السرير }
   position: supine
-  equipment: [bed]
+  equipment: [bed, pillow]
   aliases:
     en: [Thomas stretch, modified Thomas stretch, supine hip flexor stretch, leg dangle stretch]
     ar: [إطالة توماس, تدلية الرجل من السرير, تنزيل الإجر عن التخت, دلدلة الرجل من السرير]

@@ -11,6 +11,7 @@ import {
   extendPosture,
 } from "../../authoring";
 import {
+  HAND_ON_WAIST,
   HOLDING_CHAIR_IN_FRONT,
   HOLDING_CHAIR_ON_LEFT,
   TOUCHING_WALL_ON_LEFT,
@@ -63,9 +64,11 @@ const EXERCISES: Exercise[] = [
   },
   {
     id: "standing-hip-flexion",
-    posture: BESIDE_CHAIR,
-    camera: { yaw: -62 },
-    props: [CHAIR_ON_LEFT],
+    posture: extendPosture(STANDING, TOUCHING_WALL_ON_LEFT, RIGHT_FOOT_FREE, {
+      rightArm: HAND_ON_WAIST,
+    }),
+    camera: { yaw: -70 },
+    props: [{ ...WALL_ON_LEFT, width: 1.3 }],
     arrows: [
       { landmark: "rightKnee", offset: [-0.04, 0, 0.14], range: [0.15, 0.9] },
     ],

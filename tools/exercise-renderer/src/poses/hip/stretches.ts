@@ -162,18 +162,18 @@ const EXERCISES: Exercise[] = [
     keyframes: [
       {
         legs: {
-          target: [0.085, 0.08, 0.4],
+          target: [0.09, 0.075, 0.4],
           swivel: 38,
-          dorsiflexion: -14,
-          inversion: 14,
+          dorsiflexion: -16,
+          inversion: 9,
         },
       },
       {
         legs: {
-          target: [0.092, 0.055, 0.4],
+          target: [0.095, 0.055, 0.4],
           swivel: 70,
-          dorsiflexion: -20,
-          inversion: 14,
+          dorsiflexion: -17,
+          inversion: 9,
         },
       },
     ],

@@ -90,6 +90,7 @@ const EXERCISES: Exercise[] = [
     posture: WALKING,
     camera: { yaw: -80 },
     timing: { ...WALK_TIMING, seconds: 2.6 },
+    stills: [1 / 3, 2 / 3],
     arrows: [FORWARD_ARROW],
     keyframes: createStraightWalk(3, 0.54, { footRoll: 50, armSwing: 42 }),
   },
