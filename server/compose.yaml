@@ -11,6 +11,8 @@ x-server: &server
     REDIS_URL: redis://redis/0
     EMAIL_URL: ${EMAIL_URL:?}
     DEFAULT_FROM_EMAIL: ${DEFAULT_FROM_EMAIL:?}
+    DATABASE_POOL_SIZE: ${DATABASE_POOL_SIZE:-10}
+    PROVIDER_DIRECTORY: ${PROVIDER_DIRECTORY:-}
     TRUSTED_PROXY_COUNT: 1
     WEB_CONCURRENCY: ${WEB_CONCURRENCY:-2}
   volumes:
@@ -42,6 +44,8 @@ services:
 
   postgres:
     image: postgres:17
+    # By default, PostgreSQL logs a failed statement and its row, both of which hold patient data.
+    command: postgres -c log_min_error_statement=panic -c log_error_verbosity=terse
     restart: unless-stopped
     environment:
       POSTGRES_USER: muruna
