@@ -30,6 +30,12 @@ class SignedInAPIClient(CommittingAPIClient):
 
 
 @pytest.fixture(autouse=True)
+def start_time(time_machine):
+    """Start each test at one instant, so that no result depends on the date or time of day."""
+    time_machine.move_to("2027-01-08 08:00 +00:00")
+
+
+@pytest.fixture(autouse=True)
 def media_root(settings, tmp_path):
     settings.MEDIA_ROOT = str(tmp_path / "media")
     return tmp_path / "media"

@@ -17,6 +17,11 @@ from tests.socket_client import SocketClient
 
 
 @pytest.fixture
+def start_time():
+    """Keep the real clock, which the server processes use to check tokens."""
+
+
+@pytest.fixture
 def scenario(db):
     return Scenario()
 
