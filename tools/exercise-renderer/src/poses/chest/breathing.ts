@@ -23,6 +23,7 @@ const BREATH_TIMING: Timing = {
   restSeconds: 0.8,
 };
 
+// No arrows: they would show the movement of inhaling in a start picture whose breath cue exhales.
 const EXERCISES: Exercise[] = [
   {
     id: "diaphragmatic-breathing",
@@ -30,10 +31,15 @@ const EXERCISES: Exercise[] = [
     camera: { yaw: -82, pitch: 28, fit: UPPER_BODY, padding: 0.16 },
     props: [SUPINE_MAT, SUPINE_PILLOW],
     timing: BREATH_TIMING,
-    cues: [{ type: "breath", phase: "in" }],
-    arrows: [{ at: "belly", direction: [0, 0.16, 0], offset: [0, 0.07, 0] }],
+    cues: [
+      { type: "breath", phase: "in" },
+      { type: "release", at: "belly", radius: 0.12 },
+    ],
     keyframes: [
-      { leftArm: HAND_ON_CHEST, rightArm: HAND_ON_BELLY },
+      {
+        leftArm: { ...HAND_ON_CHEST, elbowToward: [1, -0.8, -0.3] },
+        rightArm: HAND_ON_BELLY,
+      },
       { spine: { bellyExpansion: 0.042 } },
     ],
   },
@@ -63,10 +69,13 @@ const EXERCISES: Exercise[] = [
     camera: { yaw: -34, fit: UPPER_BODY },
     props: [CHAIR],
     timing: BREATH_TIMING,
-    cues: [{ type: "breath", phase: "in" }],
-    arrows: [
-      { at: "leftPalm", direction: [0.16, 0, 0], offset: [-0.02, -0.09, 0] },
-      { at: "rightPalm", direction: [-0.16, 0, 0], offset: [-0.02, -0.09, 0] },
+    cues: [
+      { type: "breath", phase: "in" },
+      {
+        type: "release",
+        at: { between: ["leftPalm", "rightPalm"] },
+        radius: 0.17,
+      },
     ],
     keyframes: [
       { arms: { ...HAND_ON_RIBS, elbowToward: [1, -0.7, -0.7] } },
@@ -112,10 +121,6 @@ const EXERCISES: Exercise[] = [
     props: [CHAIR],
     timing: BREATH_TIMING,
     cues: [{ type: "breath", phase: "in" }],
-    arrows: [
-      { landmark: "leftFingertip", range: [0.14, 0.7] },
-      { landmark: "rightFingertip", range: [0.14, 0.7] },
-    ],
     keyframes: [
       { arms: { ...ARM_AT_SIDE, abduction: 14, elbow: 8 } },
       {
