@@ -11,11 +11,18 @@ const test = baseTest.extend({
     await provideFixture(
       async (
         account,
-        { language, path = "/", beforeLaunch, ...contextOptions } = {}
+        {
+          language,
+          fontScale,
+          path = "/",
+          beforeLaunch,
+          ...contextOptions
+        } = {}
       ) => {
         const storedItems = {
           apiUrl: API_URL,
           language,
+          fontScale: fontScale?.toString(),
           tokens: JSON.stringify(account?.tokens),
         };
         const localStorage = Object.entries(storedItems)

@@ -4,6 +4,7 @@ import sharp from "sharp";
 import { i18n } from "@/i18n";
 
 import { expect, test } from "./fixtures";
+import { expectNoSmallTouchTargets } from "./touch-targets";
 
 const OUTPUT_DIRECTORY = "screenshots";
 const LANGUAGES = ["en", "ar"];
@@ -37,6 +38,7 @@ async function captureColorSchemes(page, name, viewport) {
     if (viewport === LARGE_VIEWPORT)
       await expectNoSeriousViolations(page, variantName);
   }
+  await expectNoSmallTouchTargets(page, `${name}-${viewport.width}`);
   return paths;
 }
 
@@ -70,7 +72,7 @@ async function writeContactSheet(name, largePaths, smallPaths) {
 }
 
 /**
- * Captures one state of a screen in each language, theme and size, and runs axe on it.
+ * Captures one state of a screen in each language, theme and size, and checks its accessibility.
  * `openScreen({ openApp, language, t })` returns the page once it shows that state.
  */
 function captureScreen(name, openScreen) {

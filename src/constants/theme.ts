@@ -93,7 +93,7 @@ type TextVariant = keyof typeof fontSizes;
 const lineHeightRatios = { ltr: 1.4, rtl: 1.55 } as const;
 
 /** Limits of the system text scale. `compact` is for fixed-size controls. */
-const maxFontScales = { default: 2, compact: 1.3 } as const;
+const maxFontScales = { default: 2, heading: 1.7, compact: 1.3 } as const;
 
 const tones = {
   neutral: { foreground: "textMuted", background: "field" },

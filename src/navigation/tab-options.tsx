@@ -21,6 +21,8 @@ function useTabBarOptions(): BottomTabNavigationOptions {
   return {
     headerShown: false,
     tabBarLabelPosition: "below-icon",
+    // This applies to the badge, whose size is fixed.
+    tabBarAllowFontScaling: false,
     tabBarStyle: {
       height: TAB_BAR_HEIGHT + insets.bottom,
       paddingTop: spacing.xs / 2,

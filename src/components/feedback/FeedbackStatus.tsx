@@ -8,6 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { IconTile } from "@/components/ui/IconTile";
 import { maxFontScales, sizes, spacing } from "@/constants/theme";
+import { useChangeAnnouncement } from "@/hooks/app/announcement";
 
 type FeedbackStatusProps = {
   feedback: Schemas["FeedbackCreateRequest"];
@@ -31,6 +32,7 @@ function FeedbackStatus({
   const pendingStatus =
     useConnectionStatus() === "online" ? "sending" : "waiting";
   const status = isPending ? pendingStatus : "sent";
+  useChangeAnnouncement(t(`today.status.${status}`));
 
   return (
     <View style={styles.row}>

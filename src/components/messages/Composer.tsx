@@ -58,7 +58,7 @@ function Composer({ patientId, onSend }: ComposerProps): ReactElement {
         <View style={styles.field}>
           <AppTextInput
             multiline
-            hitSlop={6}
+
             aria-label={t("messages.composer.label")}
             placeholder={t("messages.composer.label")}
             value={composer.body}
@@ -106,12 +106,16 @@ const useStyles = createStyles((colors) => ({
   field: {
     flex: 1,
     justifyContent: "center",
-    minHeight: sizes.touchTarget,
-    paddingVertical: 6,
+    overflow: "hidden",
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.field,
   },
-  input: { maxHeight: 100, paddingVertical: 6, paddingHorizontal: spacing.lg },
+  input: {
+    minHeight: sizes.touchTarget,
+    maxHeight: 112,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
 }));
 
 export { Composer };

@@ -27,7 +27,11 @@ function TherapistHeader(): ReactElement {
         >
           {name}
         </UserText>
-        <AppText variant="caption" color="textMuted">
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={maxFontScales.compact}
+        >
           {t("messages.emergencyNotice")}
         </AppText>
       </View>

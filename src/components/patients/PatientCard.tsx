@@ -6,6 +6,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { UserText } from "@/components/ui/UserText";
 import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/layout/large-text";
 
 type PatientCardProps = { name: string; detail: string; trailing: ReactNode };
 
@@ -14,8 +15,10 @@ function PatientCard({
   detail,
   trailing,
 }: PatientCardProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Card style={styles.row}>
+    <Card style={[styles.row, isLargeText && styles.wrappingRow]}>
       <Avatar name={name} />
       <View style={styles.texts}>
         <UserText weight="medium">{name}</UserText>
@@ -30,7 +33,8 @@ function PatientCard({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  texts: { flex: 1 },
+  wrappingRow: { flexWrap: "wrap" },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });
 
 export { PatientCard };

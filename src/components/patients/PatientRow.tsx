@@ -10,19 +10,25 @@ import { ProgressRing } from "@/components/ui/ProgressRing";
 import { Tag } from "@/components/ui/Tag";
 import { UserText } from "@/components/ui/UserText";
 import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/layout/large-text";
 import { formatPercent } from "@/i18n/format";
-import { getOpeningTab } from "@/utils/patient-list";
+import { useLanguage } from "@/i18n/language";
+import { describeActiveProgram, getOpeningTab } from "@/utils/patient-list";
 
 import { ReviewFlags } from "./ReviewFlags";
 
 type PatientRowProps = { patient: Schemas["PatientSummary"] };
 
+const LARGE_RING_SIZE = 72;
+
 const PatientRow = memo(function PatientRow({
   patient,
 }: PatientRowProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useNavigation();
-  const { id, name, status, activeProgram, sevenDayAdherence } = patient;
+  const isLargeText = useIsLargeText();
+  const { id, name, status, sevenDayAdherence } = patient;
   const percent = formatPercent(sevenDayAdherence);
 
   return (
@@ -41,7 +47,7 @@ const PatientRow = memo(function PatientRow({
           {name}
         </UserText>
         <UserText variant="label" color="textMuted" numberOfLines={1}>
-          {activeProgram?.title ?? t("patients.noProgram")}
+          {describeActiveProgram(patient, language)}
         </UserText>
         {(patient.needsReview || patient.unreadCount > 0) && (
           <View style={styles.flags}>
@@ -53,6 +59,7 @@ const PatientRow = memo(function PatientRow({
         <View role="img" aria-label={t("patients.adherenceLabel", { percent })}>
           <ProgressRing
             progress={(sevenDayAdherence ?? 0) / 100}
+            size={isLargeText ? LARGE_RING_SIZE : undefined}
             text={percent}
           />
         </View>

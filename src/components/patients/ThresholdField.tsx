@@ -8,6 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { spacing } from "@/constants/theme";
+import { useChangeAnnouncement } from "@/hooks/app/announcement";
 
 const THRESHOLDS = {
   painThreshold: { min: 1, max: 10, icon: "bolt", tone: "danger" },
@@ -26,6 +27,7 @@ function ThresholdField({ control, name }: ThresholdFieldProps): ReactElement {
   const { value, onChange } = useController({ control, name }).field;
   const { min, max, icon, tone } = THRESHOLDS[name];
   const label = t(`patients.review.${name}.label`);
+  useChangeAnnouncement(String(value));
 
   return (
     <Card style={styles.card}>

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { maxFontScales, radius, spacing } from "@/constants/theme";
+import { useChangeAnnouncement } from "@/hooks/app/announcement";
 import { useClockValue } from "@/hooks/app/clock";
 import { createStyles } from "@/hooks/theme/styles";
 import {
@@ -35,6 +36,8 @@ function PhaseCell({ session, item }: PhaseCellProps): ReactElement {
     REFRESH_INTERVAL_MS
   );
 
+  useChangeAnnouncement(t(`player.phases.${phase}`));
+
   function getHint(): string | null {
     if (countdown)
       return countdown.status === "paused" ? t("player.paused") : null;
@@ -46,7 +49,7 @@ function PhaseCell({ session, item }: PhaseCellProps): ReactElement {
     <View accessible role="timer" style={styles.cell}>
       {countdown && <CountdownFill countdown={countdown} />}
       <View style={styles.content}>
-        <View aria-live="polite" style={styles.labels}>
+        <View collapsable={false} aria-live="polite" style={styles.labels}>
           <AppText
             variant="heading"
             maxFontSizeMultiplier={maxFontScales.compact}

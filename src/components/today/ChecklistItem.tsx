@@ -11,7 +11,8 @@ import { Card } from "@/components/ui/Card";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { Tag } from "@/components/ui/Tag";
-import { maxFontScales, spacing } from "@/constants/theme";
+import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/layout/large-text";
 import { preventPhraseBreaks } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
 import { formatDosage, formatSide } from "@/utils/dosage";
@@ -36,8 +37,8 @@ const ChecklistItem = memo(function ChecklistItem({
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = fontScale > maxFontScales.compact;
+  const { width } = useWindowDimensions();
+  const isStacked = useIsLargeText();
   const { id, exercise, perDay } = item;
   const side = formatSide(item.side, language);
 

@@ -50,7 +50,7 @@ function DaySummary({ checklist }: DaySummaryProps): ReactElement {
           text={`${completedCount}/${scheduledCount}`}
         />
       }
-      <View aria-live="polite" style={styles.texts}>
+      <View accessible aria-live="polite" style={styles.texts}>
         <AppText
           variant="heading"
           maxFontSizeMultiplier={maxFontScales.compact}

@@ -84,7 +84,12 @@ function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScales.default}
+      // Large type grows less, as on both systems, so that a long word still fits a line.
+      maxFontSizeMultiplier={
+        fontSize > fontSizes.body ?
+          maxFontScales.heading
+        : maxFontScales.default
+      }
       {...textProps}
       style={[baseStyle, style]}
     />

@@ -8,6 +8,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { SpringPressable } from "@/components/ui/SpringPressable";
 import { radius, sizes, spacing, type Tone, tones } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/app/announcement";
+import { useIsLargeText } from "@/hooks/layout/large-text";
 import { useColors } from "@/hooks/theme/colors";
 import { joinDetails } from "@/i18n/format";
 
@@ -40,18 +41,24 @@ function Banner({
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isActionBelow = useIsLargeText() && !!action;
   const { foreground, background } = tones[tone];
   useAnnouncement(tone === "danger" ? joinDetails([title, message]) : null);
 
   return (
     <View
-      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.banner,
+        isActionBelow && styles.wrappingBanner,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       <View
         accessible
         role={tone === "danger" ? "alert" : "status"}
         aria-live="polite"
-        style={styles.content}
+        style={[styles.content, isActionBelow && styles.fullWidth]}
       >
         <Icon name={icon} size={15} color={foreground} />
         <View style={styles.texts}>
@@ -66,7 +73,10 @@ function Banner({
         </View>
       </View>
       {action && (
-        <SpringPressable onPress={() => action.onPress()} style={styles.action}>
+        <SpringPressable
+          onPress={() => action.onPress()}
+          style={[styles.action, isActionBelow && styles.fullWidth]}
+        >
           <AppText
             variant="label"
             weight="semibold"
@@ -95,6 +105,8 @@ const styles = StyleSheet.create({
     alignItems: "center",
     borderRadius: radius.card,
   },
+  wrappingBanner: { flexWrap: "wrap" },
+  fullWidth: { minWidth: "100%", maxWidth: "100%" },
   content: {
     flex: 1,
     flexDirection: "row",

@@ -9,7 +9,7 @@ import {
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { SpringPressable } from "@/components/ui/SpringPressable";
-import { radius, sizes, spacing } from "@/constants/theme";
+import { sizes, spacing } from "@/constants/theme";
 import { useColors } from "@/hooks/theme/colors";
 
 const VARIANTS = {
@@ -98,7 +98,8 @@ const styles = StyleSheet.create({
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    // A label that wraps would overflow the ends of a pill.
+    borderRadius: (sizes.button + spacing.xs) / 2,
   },
   regular: {
     minHeight: sizes.button,

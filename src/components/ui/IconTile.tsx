@@ -3,18 +3,22 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { type Tone, tones } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/layout/large-text";
 import { useColors } from "@/hooks/theme/colors";
 
 type IconTileProps = { icon: IconName; tone?: Tone; size?: number };
 
-/** An icon on a tinted rounded square. */
+/** An icon on a tinted rounded square. It is decorative, so it leaves its width to large text. */
 function IconTile({
   icon,
   tone = "neutral",
   size = 34,
-}: IconTileProps): ReactElement {
+}: IconTileProps): ReactElement | null {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = tones[tone];
+
+  if (isLargeText) return null;
 
   return (
     <View

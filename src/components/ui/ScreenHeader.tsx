@@ -38,6 +38,7 @@ function ScreenHeader({
           <UserText
             role="heading"
             variant="display"
+            allowFontScaling={!actions}
             maxFontSizeMultiplier={maxFontScales.compact}
           >
             {title}

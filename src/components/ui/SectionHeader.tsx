@@ -3,12 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/layout/large-text";
 
 type SectionHeaderProps = { title: string; trailing?: ReactNode };
 
 function SectionHeader({ title, trailing }: SectionHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
       <AppText
         role="heading"
         variant="label"
@@ -24,8 +27,9 @@ function SectionHeader({ title, trailing }: SectionHeaderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  title: { flex: 1 },
+  header: { flexDirection: "row", alignItems: "center", columnGap: spacing.md },
+  wrappingHeader: { flexWrap: "wrap" },
+  title: { flexGrow: 1, flexShrink: 1 },
 });
 
 export { SectionHeader };

@@ -12,7 +12,12 @@ import {
   type FieldLabelProps,
   LabeledField,
 } from "@/components/ui/LabeledField";
-import { fontFamilies, fontSizes, spacing } from "@/constants/theme";
+import {
+  fontFamilies,
+  fontSizes,
+  maxFontScales,
+  spacing,
+} from "@/constants/theme";
 
 const VERBATIM_INPUT = {
   direction: "ltr",
@@ -26,7 +31,11 @@ const INPUT_PRESETS = {
   email: { ...VERBATIM_INPUT, inputMode: "email" },
   phone: { ...VERBATIM_INPUT, inputMode: "tel" },
   password: { ...VERBATIM_INPUT, autoComplete: "current-password" },
-  code: { ...VERBATIM_INPUT, autoCapitalize: "characters" },
+  code: {
+    ...VERBATIM_INPUT,
+    autoCapitalize: "characters",
+    maxFontSizeMultiplier: maxFontScales.compact,
+  },
 } satisfies Record<string, AppTextInputProps>;
 
 type TextFieldProps = FieldLabelProps &
