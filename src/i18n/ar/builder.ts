@@ -1,10 +1,10 @@
 const builder = {
   programFor: "برنامج {{name}}",
-  editingActive: "تعديل البرنامج الحالي",
+  editingActive: "تعديل البرنامج النشط",
   defaultTitle: "برنامج منزلي، {{date}}",
   title: "عنوان البرنامج",
   offline: "لا يوجد اتصال – لا يمكن حفظ التغييرات.",
-  offlineHint: "يبقى ما تكتبه على هذا الهاتف.",
+  offlineHint: "تبقى تعديلاتك على هذا الهاتف.",
   addExercises: "إضافة تمارين",
   saveDraft: "حفظ المسودة",
   assign: "إسناد",
@@ -15,8 +15,8 @@ const builder = {
   changesSaved: "تم تحديث البرنامج",
   discard: "تجاهل التغييرات",
   empty: {
-    title: "لا تمارين بعد",
-    message: "اختر من المكتبة كل ما تحتاج إليه دفعة واحدة.",
+    title: "لا توجد تمارين بعد",
+    message: "يمكنك اختيار كل ما يلزم من المكتبة دفعة واحدة.",
   },
   dates: {
     startDate: "تاريخ البدء",
@@ -61,10 +61,11 @@ const builder = {
   },
   errors: {
     range: "{{min}} إلى {{max}}",
-    noDays: "اختر يومًا واحدًا على الأقل.",
-    noSide: "اختر الجانب الأيمن أو الأيسر.",
+    noDays: "يُرجى اختيار يوم واحد على الأقل.",
+    noSide: "يُرجى اختيار الجانب الأيمن أو الأيسر.",
     itemLimit: "الحدّ الأقصى لعدد التمارين في البرنامج {{limit}}.",
-    invalidFields: "صحّح الحقول المشار إليها أولًا.",
+    unavailableExercise: "لم يعد «{{name}}» في مكتبتك. يُرجى إزالته قبل الحفظ.",
+    invalidFields: "يُرجى تصحيح الحقول المشار إليها أولًا.",
   },
   gap: {
     title: "لا تمارين حتى {{date}}",
@@ -108,17 +109,17 @@ const builder = {
   reviewProgramFor: "مراجعة برنامج {{name}}",
   removeFromProgram: "إزالة من البرنامج",
   replaceDraft: {
-    title: "هل تريد تجاهل البرنامج غير المحفوظ؟",
+    title: "تجاهل البرنامج غير المحفوظ؟",
     message: "لديك عمل غير محفوظ يخص {{name}}، وسيحلّ هذا محلّه.",
   },
   patientPicker: {
     title: "لمن هذا البرنامج؟",
-    search: "ابحث عن مريض",
+    search: "البحث عن مريض",
     noMatches: "لا يوجد مريض بهذا الاسم.",
-    emptyTitle: "لا مرضى بعد",
-    emptyMessage: "ادعُ مريضًا ثم أنشئ برنامجه.",
+    emptyTitle: "لا يوجد مرضى بعد",
+    emptyMessage: "يمكنك إعداد البرنامج بعد دعوة المريض.",
     invite: "دعوة مريض",
-    searchForMore: "استخدم البحث للوصول إلى بقية مرضاك.",
+    searchForMore: "يمكنك الوصول إلى بقية مرضاك بالبحث.",
   },
 };
 

@@ -30,7 +30,7 @@ const common = {
   today: "اليوم",
   yesterday: "أمس",
   tomorrow: "غدًا",
-  chooseDate: "اختر تاريخًا",
+  chooseDate: "اختيار تاريخ",
   showPassword: "إظهار كلمة المرور",
   hidePassword: "إخفاء كلمة المرور",
   englishTag: "EN",
@@ -60,7 +60,7 @@ const common = {
     message: "سيظهر المحتوى فور عودة الاتصال.",
   },
   discardChanges: {
-    title: "هل تريد تجاهل التغييرات؟",
+    title: "تجاهل التغييرات؟",
     message: "لم يُحفظ ما أدخلته بعد.",
     keepEditing: "متابعة التعديل",
   },

@@ -5,13 +5,13 @@ const exerciseEditor = {
     nameAr: "الاسم بالعربية",
     instructionsEn: "التعليمات بالإنجليزية",
     instructionsAr: "التعليمات بالعربية",
-    instructionsHint: "اكتب كل خطوة في سطر.",
+    instructionsHint: "كل خطوة في سطر مستقل.",
     bodyRegion: "منطقة الجسم",
-    chooseRegion: "اختر",
+    chooseRegion: "اختيار",
   },
   media: {
-    title: "وضّح الحركة",
-    limits: "فيديو واحد لا يتجاوز 60 ثانية، أو حتى 4 صور.",
+    title: "توضيح الحركة",
+    limits: "فيديو واحد لا يتجاوز 60 ثانية، أو 4 صور على الأكثر.",
     add: { video: "إضافة فيديو", image: "إضافة صور" },
     camera: { video: "تصوير فيديو", image: "التقاط صورة" },
     library: { video: "اختيار فيديو", image: "اختيار صور" },
@@ -29,16 +29,17 @@ const exerciseEditor = {
   saved: "حُفظ التمرين",
   uploading: "جارٍ الرفع",
   errors: {
-    noRegion: "اختر منطقة الجسم.",
+    noRegion: "يُرجى اختيار منطقة الجسم.",
     videoTooLong: "مدة هذا الفيديو {{seconds}} ث، والحدّ الأقصى 60 ثانية.",
-    unreadableMedia: "تعذّر تجهيز هذا الملف. أعد المحاولة أو اختر ملفًا آخر.",
+    unreadableMedia:
+      "تعذّر تجهيز هذا الملف. يمكنك إعادة المحاولة أو اختيار ملف آخر.",
   },
   draft: {
     title: "لم يُرفع بعد",
     kept: "حُفظ مسودةً على هذا الهاتف ضمن «تماريني».",
     localOnly: "محفوظ على هذا الهاتف فقط.",
     discard: "تجاهل المسودة",
-    discardTitle: "هل تريد تجاهل هذه المسودة؟",
+    discardTitle: "تجاهل هذه المسودة؟",
     discardMessage: "نصها ووسائطها موجودة على هذا الهاتف فقط.",
   },
 };

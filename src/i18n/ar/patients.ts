@@ -2,6 +2,7 @@ const patients = {
   search: "البحث عن مريض",
   invitePatient: "دعوة مريض",
   noProgram: "لا يوجد برنامج نشط",
+  programEnded: "انتهى البرنامج في {{date}}",
   adherenceLabel: "الالتزام في آخر 7 أيام: {{percent}}",
   groups: {
     all: "الكل",
@@ -10,17 +11,17 @@ const patients = {
     archived: "الأرشيف",
     others: "بقية المرضى",
   },
-  statuses: { invited: "مدعو", archived: "مؤرشف" },
+  statuses: { invited: "دعوة معلّقة", archived: "مؤرشف" },
   flags: {
     painToday: "الألم {{pain}} اليوم",
     painYesterday: "الألم {{pain}} أمس",
     painOnDate: "الألم {{pain}} في {{date}}",
     missedDays_zero: "لا أيام دون تقييم",
-    missedDays_one: "لا تقييم منذ يوم",
-    missedDays_two: "لا تقييم منذ يومين",
-    missedDays_few: "لا تقييم منذ {{count}} أيام",
-    missedDays_many: "لا تقييم منذ {{count}} يومًا",
-    missedDays_other: "لا تقييم منذ {{count}} يوم",
+    missedDays_one: "يوم دون تقييم",
+    missedDays_two: "يومان دون تقييم",
+    missedDays_few: "{{count}} أيام دون تقييم",
+    missedDays_many: "{{count}} يومًا دون تقييم",
+    missedDays_other: "{{count}} يوم دون تقييم",
     endsToday: "ينتهي البرنامج اليوم",
     endsTomorrow: "ينتهي البرنامج غدًا",
     endsOnDate: "ينتهي البرنامج في {{date}}",
@@ -33,7 +34,7 @@ const patients = {
   },
   empty: {
     all: {
-      title: "لا يوجد مرضى بعد. ادعُ مريضك الأول.",
+      title: "لا يوجد مرضى بعد. يمكنك دعوة أول مريض.",
       message: "ينضم المريض برمز دعوة، ويمكنك إعداد برنامجه فورًا.",
     },
     toReview: {
@@ -51,7 +52,7 @@ const patients = {
     },
     search: {
       title: "لا يوجد مريض مطابق",
-      message: "تحقّق من الإملاء أو جرّب جزءًا من الاسم.",
+      message: "يُرجى التحقق من الإملاء أو البحث بجزء من الاسم.",
       searchAll: "البحث في كل المرضى",
       searchArchived: "البحث في الأرشيف",
     },
@@ -63,17 +64,17 @@ const patients = {
     messages: "الرسائل",
   },
   deleted: {
-    title: "لم يعد سجل هذا المريض موجودًا",
-    message: "حُذف السجل عندما حذف المريض حسابه.",
+    title: "لم يعد ملف هذا المريض موجودًا",
+    message: "حُذف الملف مع حذف حساب المريض.",
   },
   form: {
     name: "الاسم الكامل",
     dob: "تاريخ الميلاد",
-    dobRequired: "اختر تاريخ الميلاد.",
+    dobRequired: "يُرجى اختيار تاريخ الميلاد.",
     email: "البريد الإلكتروني",
     emailHint: "تُرسل رموز الدعوة إلى هذا العنوان.",
     phone: "الهاتف",
-    phoneInvalid: "أدخل رقم هاتف من 6 إلى 15 رقمًا.",
+    phoneInvalid: "يُرجى إدخال رقم هاتف من 6 إلى 15 خانة.",
     language: "اللغة",
     create: "إنشاء الدعوة",
   },
@@ -83,22 +84,23 @@ const patients = {
       greeting:
         "مرحبًا {{name}}، وصلتك دعوة من {{therapistName}} إلى تطبيق مرونة لمتابعة تمارينك المنزلية.",
       instructions: "يمكن للمريض مسح الرمز بالكاميرا أو كتابته.",
-      accepted: "انضم المريض",
+      accepted: "تم الانضمام",
     },
     recovery: {
       title: "استرداد الحساب",
       greeting:
         "مرحبًا {{name}}، وصلك رمز جديد من {{therapistName}} لتعيين كلمة مرور جديدة.",
       instructions: "بهذا الرمز يعيّن المريض كلمة مرور جديدة ويحتفظ بسجله.",
-      accepted: "استردّ المريض حسابه",
+      accepted: "تم استرداد الحساب",
     },
-    textInstructions: "افتح تطبيق مرونة، واضغط «لديّ رمز دعوة»، ثم أدخل:",
+    textInstructions:
+      "يُرجى فتح تطبيق مرونة، والضغط على «لديّ رمز دعوة»، ثم إدخال الرمز:",
     textExpiry:
       "يُستخدم الرمز مرة واحدة وتنتهي صلاحيته في {{date}}. ويمكنك أيضًا فتح هذا الرابط على هاتفك:",
     born: "مواليد {{date}}",
-    added: "أُضيف",
+    added: "تمت الإضافة",
     code: "رمز الدعوة",
-    qrCode: "رمز الاستجابة السريعة للدعوة",
+    qrCode: "رمز QR للدعوة",
     expiry: "يُستخدم مرة واحدة · ينتهي في {{date}}",
     show: "عرض الدعوة",
     share: "مشاركة الدعوة",
@@ -106,7 +108,7 @@ const patients = {
     resend: "إعادة الإرسال",
     resent: "أُرسلت الدعوة إلى {{email}}",
     revoke: "إبطال",
-    revokeTitle: "هل تريد إبطال هذا الرمز؟",
+    revokeTitle: "إبطال هذا الرمز؟",
     revokeMessage:
       "سيتوقف الرمز عن العمل فورًا، ويمكنك إنشاء رمز جديد في أي وقت.",
     reissue: "إنشاء رمز جديد",
@@ -125,25 +127,25 @@ const patients = {
     noCode: "لا يوجد رمز صالح",
     recover: "استرداد الحساب",
     recoverHint: "عند نسيان كلمة المرور أو فقدان الهاتف",
-    recoverTitle: "هل تريد إنشاء رمز جديد للمريض {{name}}؟",
+    recoverTitle: "إنشاء رمز جديد لحساب {{name}}؟",
     recoverMessage:
       "عند استخدامه يعيّن المريض كلمة مرور جديدة، ويحصل على معرّف دخول جديد، ويُسجَّل خروجه من الهواتف الأخرى. ويبقى سجله محفوظًا.",
-    archive: "أرشفة المريض",
-    archiveTitle: "هل تريد أرشفة ملف {{name}}؟",
+    archive: "أرشفة الملف",
+    archiveTitle: "أرشفة ملف {{name}}؟",
     archiveMessage:
       "سينتهي وصول المريض ويُؤرشف برنامجه النشط. يبقى سجله لديك، ويمكنك استعادته لاحقًا.",
     archiveConfirm: "أرشفة",
-    archived: "تمت أرشفة المريض",
+    archived: "تمت أرشفة الملف",
     archivedOn:
       "أُرشف في {{date}}. لا يمكن للمريض استخدام التطبيق، وسجله محفوظ هنا.",
-    restore: "استعادة المريض",
-    restored: "تمت استعادة المريض",
+    restore: "استعادة الملف",
+    restored: "تمت استعادة الملف",
   },
   review: {
     introduction: "يظهر المريض ضمن «للمراجعة» عندما يبلغ إحدى هاتين القيمتين.",
     painThreshold: {
       label: "درجة الألم ابتداءً من",
-      hint: "من 1 إلى 10. يزول التنبيه عندما تفتح ذلك التقييم.",
+      hint: "من 1 إلى 10. يزول التنبيه عند فتح ذلك التقييم.",
     },
     missedDaysThreshold: {
       label: "أيام دون تقييم",

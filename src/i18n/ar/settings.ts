@@ -1,10 +1,10 @@
 const settings = {
   title: "الإعدادات",
-  yourTherapist: "المعالج: {{name}}",
+  yourTherapist: "بإشراف {{name}}",
   practice: "العمل",
   noClinic: "لست في عيادة",
   templates: "قوالب البرامج",
-  reviewThresholds: "حدود المراجعة",
+  reviewThresholds: "معايير المراجعة",
   preferences: "التفضيلات",
   language: "اللغة",
   languageCodes: { en: "EN", ar: "عربي" },

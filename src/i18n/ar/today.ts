@@ -21,8 +21,8 @@ const today = {
   noMoreExercises: "لم تتبقَّ تمارين مقررة في هذا البرنامج.",
   allDone: {
     title: "أنجزت تمارين اليوم",
-    needsFeedback: "أخبر معالجك كيف سارت التمارين.",
-    hasFeedback: "أحسنت.",
+    needsFeedback: "بقي إرسال تقييمك إلى معالجك.",
+    hasFeedback: "عمل رائع.",
   },
   noProgram: {
     title: "لم يحدّد لك معالجك برنامجًا بعد.",
@@ -35,7 +35,7 @@ const today = {
   restDay: "يوم راحة",
   ended: {
     title: "انتهى برنامجك",
-    message: "كان آخر أيامه {{date}}. اسأل معالجك عن الخطوة التالية.",
+    message: "كان آخر أيامه {{date}}. يمكنك سؤال معالجك عن الخطوة التالية.",
   },
   week: {
     day: "{{weekday}}: {{status}}",
@@ -54,18 +54,18 @@ const today = {
       label: "الألم أثناء التمارين",
       min: "لا ألم",
       max: "أشدّ ألم",
-      missing: "اختر درجة الألم أولًا.",
+      missing: "يُرجى اختيار درجة الألم أولًا.",
     },
     difficulty: {
       label: "الصعوبة",
       min: "سهلة جدًا",
       max: "صعبة جدًا",
-      missing: "اختر درجة الصعوبة أولًا.",
+      missing: "يُرجى اختيار درجة الصعوبة أولًا.",
     },
     scaleEnds: "{{min}} يعني {{minLabel}}، و{{max}} يعني {{maxLabel}}",
-    scoreRequired: "اختر رقمًا من {{min}} إلى {{max}}.",
+    scoreRequired: "يُرجى اختيار رقم من {{min}} إلى {{max}}.",
     comment: "تعليق",
-    commentPlaceholder: "ما تودّ أن يعرفه معالجك",
+    commentPlaceholder: "أي ملاحظة تهمّ معالجك",
     send: "إرسال التقييم",
   },
   status: {
@@ -89,7 +89,7 @@ const today = {
     title_few: "أنجزت {{count}} تمارين أمس",
     title_many: "أنجزت {{count}} تمرينًا أمس",
     title_other: "أنجزت {{count}} تمرين أمس",
-    message: "أرسل التقييم ليعلم معالجك بذلك.",
+    message: "يمكنك إرسال تقييم الأمس إلى معالجك.",
   },
   program: {
     pdf: "PDF",

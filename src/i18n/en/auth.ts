@@ -26,7 +26,7 @@ const auth = {
     message: "Therapists and patients both sign in here.",
     identifier: "Email or sign-in ID",
     identifierHint:
-      "A patient’s sign-in ID is the invite code they joined with.",
+      "A patient’s sign-in ID is the invite code they joined with. Their therapist can look it up.",
     forgotPassword: "Forgot your password?",
     submit: "Sign in",
     expired:

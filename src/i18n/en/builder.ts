@@ -60,6 +60,8 @@ const builder = {
     noDays: "Choose at least one day.",
     noSide: "Choose left or right.",
     itemLimit: "A program can have up to {{limit}} exercises.",
+    unavailableExercise:
+      "{{name}} is no longer in your library. Remove it to save.",
     invalidFields: "Correct the marked fields first.",
   },
   gap: {

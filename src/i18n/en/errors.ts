@@ -9,6 +9,8 @@ const errors = {
     blank: "Fill in this field.",
     body_too_large: "This is over the 1 MB limit. Shorten the text.",
     code_invalid: "This code is wrong or has expired.",
+    delivery_deferred:
+      "Something went wrong on our side. Muruna will keep trying.",
     does_not_exist: "Part of this is no longer available.",
     email_taken: "An account with this email already exists.",
     empty: "Add at least one.",

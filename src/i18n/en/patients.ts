@@ -2,6 +2,7 @@ const patients = {
   search: "Search patients",
   invitePatient: "Invite patient",
   noProgram: "No active program",
+  programEnded: "Program ended {{date}}",
   adherenceLabel: "7-day adherence: {{percent}}",
   groups: {
     all: "All",
@@ -44,7 +45,7 @@ const patients = {
         "Archiving ends a patient’s access and keeps their history here.",
     },
     search: {
-      title: "No patient matches",
+      title: "No matching patients",
       message: "Check the spelling, or try part of the name.",
       searchAll: "Search all patients",
       searchArchived: "Search archived patients",

@@ -45,7 +45,7 @@ const programs = {
     done: "Draft deleted",
   },
   missing: {
-    title: "This program is gone",
+    title: "This program no longer exists",
     message: "It was deleted, possibly on another device.",
   },
   history: {

@@ -135,5 +135,7 @@ it("shows an error when the web view ends before it has paginated", async () => 
 it("says when the program no longer exists", async () => {
   await renderScreen({ programId: "deleted" });
 
-  expect(await screen.findByText("This program is gone")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("This program no longer exists")
+  ).toBeOnTheScreen();
 });

@@ -140,5 +140,7 @@ it("deletes a draft after a confirmation", async () => {
 it("says so when the program no longer exists", async () => {
   await renderProgramDetail([]);
 
-  expect(await screen.findByText("This program is gone")).toBeOnTheScreen();
+  expect(
+    await screen.findByText("This program no longer exists")
+  ).toBeOnTheScreen();
 });

@@ -11,7 +11,7 @@ it.each([
     { side: "left", holdSec: 5, perDay: 2 },
     [
       "Glute bridge",
-      "Left side. 3 sets of 10, hold for 5 seconds. Press Start when you’re ready",
+      "Left side. 3 sets of 10, hold for 5 seconds. Tap “Start” when you’re ready",
     ],
   ],
   ["reps", {}, ["Glute bridge", "Set 1 of 3. 10 times"]],
