@@ -57,6 +57,7 @@ function buildAdherence(overrides = {}) {
   return {
     sevenDayAdherence: 25,
     periodAdherence: 25,
+    leadingDay: buildAdherenceDay("2027-01-03", { scheduledCount: 0 }),
     days: [
       buildAdherenceDay("2027-01-04", {
         hasFeedback: true,

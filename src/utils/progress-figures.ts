@@ -1,7 +1,5 @@
 import type { Schemas } from "@/api/types";
 
-import type { CalendarDate } from "./calendar-date";
-
 /** `pending` is today before its feedback, and `rest` is any date with nothing scheduled. */
 type DayKind = "reported" | "missed" | "pending" | "rest";
 
@@ -15,13 +13,18 @@ type ProgressFigures = {
   difficulty: ScoreFigures | null;
 };
 
-function getDayKind(
-  day: Schemas["AdherenceDay"],
-  today: CalendarDate | undefined
-): DayKind {
+function getDayKind(day: Schemas["AdherenceDay"]): DayKind {
   if (day.scheduledCount === 0) return "rest";
   if (day.hasFeedback) return "reported";
-  return day.date === today ? "pending" : "missed";
+  return day.percent === null ? "pending" : "missed";
+}
+
+/** Returns the days that the figures cover. They end today once it has feedback, else yesterday. */
+function listPeriodDays({
+  leadingDay,
+  days,
+}: Schemas["Adherence"]): Schemas["AdherenceDay"][] {
+  return leadingDay ? [leadingDay, ...days.slice(0, -1)] : days;
 }
 
 /** The average is rounded to one decimal place. Returns null when no day has a score. */
@@ -36,10 +39,11 @@ function computeScoreFigures(
   return { average, highest: Math.max(...scores), latest };
 }
 
-function computeProgressFigures({
-  days,
-}: Schemas["Adherence"]): ProgressFigures {
-  const kinds = days.map((day) => getDayKind(day, days.at(-1)?.date));
+function computeProgressFigures(
+  adherence: Schemas["Adherence"]
+): ProgressFigures {
+  const days = listPeriodDays(adherence);
+  const kinds = days.map(getDayKind);
   const reportedDayCount = kinds.filter((kind) => kind === "reported").length;
   const missedDayCount = kinds.filter((kind) => kind === "missed").length;
   return {
@@ -50,4 +54,4 @@ function computeProgressFigures({
   };
 }
 
-export { computeProgressFigures, getDayKind };
+export { computeProgressFigures, getDayKind, listPeriodDays };

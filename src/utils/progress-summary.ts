@@ -4,7 +4,7 @@ import { formatDate, formatList, formatPercent } from "@/i18n/format";
 import type { Language } from "@/i18n/language";
 
 import { getExerciseName } from "./exercise-name";
-import { computeProgressFigures } from "./progress-figures";
+import { computeProgressFigures, listPeriodDays } from "./progress-figures";
 
 /** Returns the period's figures as plain text for the clinic's records. */
 function buildProgressSummary(
@@ -13,7 +13,8 @@ function buildProgressSummary(
   language: Language
 ): string {
   const t = i18n.getFixedT(language);
-  const { days, exercises, periodAdherence } = adherence;
+  const { exercises, periodAdherence } = adherence;
+  const days = listPeriodDays(adherence);
   const { reportedDayCount, dueDayCount, pain, difficulty } =
     computeProgressFigures(adherence);
   const dates = days.map(({ date }) => formatDate(date, language, "long"));

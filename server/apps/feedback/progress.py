@@ -39,6 +39,7 @@ class ExerciseCompletion:
 class AdherenceReport:
     seven_day_adherence: int | None
     period_adherence: int | None
+    leading_day: AdherenceDay | None
     days: list[AdherenceDay]
     exercises: list[ExerciseCompletion]
 
@@ -58,9 +59,13 @@ def build_adherence_report(patient: Patient, day_count: int) -> AdherenceReport:
         },
     )
     checklists = _load_checklists(entries)
+    leading_day = None
+    if today not in entries_by_date:
+        leading_day = _build_day(history, today, since, entries_by_date.get(since))
     return AdherenceReport(
         seven_day_adherence=adherence.compute_adherence(history, today, WEEK_DAY_COUNT),
         period_adherence=adherence.compute_adherence(history, today, day_count),
+        leading_day=leading_day,
         days=[
             _build_day(history, today, day, entries_by_date.get(day))
             for day in adherence.list_dates(today, day_count)

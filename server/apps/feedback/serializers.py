@@ -114,5 +114,9 @@ class AdherenceSerializer(serializers.Serializer[AdherenceReport]):
 
     seven_day_adherence = serializers.IntegerField(allow_null=True)
     period_adherence = serializers.IntegerField(allow_null=True)
+    leading_day = AdherenceDaySerializer(
+        allow_null=True,
+        help_text="The day before `days`, on which a period that ends yesterday starts.",
+    )
     days = AdherenceDaySerializer(many=True)
     exercises = ExerciseCompletionSerializer(many=True)

@@ -26,7 +26,7 @@ function AdherencePlot({
 }: AdherencePlotProps): ReactElement {
   const colors = useColors();
   const data = toChartData(days, useDirection()).map((day) => {
-    const kind = getDayKind(day, days.at(-1)?.date);
+    const kind = getDayKind(day);
     const bar =
       kind === "reported" ? Math.max(day.percent ?? 0, MIN_BAR_PERCENT) : null;
     const isSelected = day.date === selectedDate;

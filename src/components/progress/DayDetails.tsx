@@ -6,17 +6,16 @@ import type { Schemas } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { formatDate, joinDetails } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
-import type { CalendarDate } from "@/utils/calendar-date";
 import { getDayKind } from "@/utils/progress-figures";
 
-type DayDetailsProps = { day: Schemas["AdherenceDay"]; today: CalendarDate };
+type DayDetailsProps = { day: Schemas["AdherenceDay"] };
 
 /** Everything that the chart shows for `day`, as text. */
-function DayDetails({ day, today }: DayDetailsProps): ReactElement {
+function DayDetails({ day }: DayDetailsProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const { date, completedCount, scheduledCount, pain, difficulty } = day;
-  const kind = getDayKind(day, today);
+  const kind = getDayKind(day);
 
   return (
     <View accessible role="status" aria-live="polite" style={styles.details}>

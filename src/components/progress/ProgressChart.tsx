@@ -28,7 +28,9 @@ function ProgressChart({ adherence }: ProgressChartProps): ReactElement | null {
   const language = useLanguage();
   const styles = useStyles();
   const [selectedDate, setSelectedDate] = useState<CalendarDate>();
-  const { days, periodAdherence } = adherence;
+  const { leadingDay, periodAdherence } = adherence;
+  // Every day of the average has a column. Today has one too, which is empty until its feedback.
+  const days = leadingDay ? [leadingDay, ...adherence.days] : adherence.days;
   const firstDay = days[0];
   const lastDay = days.at(-1);
   if (!firstDay || !lastDay) return null;
@@ -89,7 +91,7 @@ function ProgressChart({ adherence }: ProgressChartProps): ReactElement | null {
           isDisabled={day === firstDay}
           onPress={() => selectDayAtOffset(-1)}
         />
-        <DayDetails day={day} today={lastDay.date} />
+        <DayDetails day={day} />
         <IconButton
           icon="chevron-right"
           label={t("progress.nextDay")}

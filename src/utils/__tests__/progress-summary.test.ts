@@ -6,7 +6,7 @@ it("lists the period's figures", () => {
     buildProgressSummary("Sam <Test>", buildAdherence(), "en").split("\n")
   ).toEqual([
     "Home exercise summary: Sam <Test>",
-    "Period: 4 January 2027 to 8 January 2027",
+    "Period: 3 January 2027 to 7 January 2027",
     "Adherence: 25%",
     "Scheduled days with feedback: 2 of 3",
     "Pain (0 to 10): average 2.5, highest 5, latest 0",
@@ -15,6 +15,30 @@ it("lists the period's figures", () => {
     "- Glute bridge: 1 of 3 done",
     "As reported by the patient in Muruna.",
   ]);
+});
+
+it("counts the leading day while today has no feedback", () => {
+  const adherence = buildAdherence({
+    leadingDay: buildAdherenceDay("2027-01-03", { percent: 0 }),
+  });
+
+  expect(buildProgressSummary("Sam Test", adherence, "en")).toContain(
+    "Scheduled days with feedback: 2 of 4"
+  );
+});
+
+it("ends the period today once today has feedback", () => {
+  const adherence = buildAdherence({
+    leadingDay: null,
+    days: [
+      buildAdherenceDay("2027-01-07", { percent: 0 }),
+      buildAdherenceDay("2027-01-08", { hasFeedback: true, percent: 0 }),
+    ],
+  });
+
+  expect(buildProgressSummary("Sam Test", adherence, "en")).toContain(
+    "Period: 7 January 2027 to 8 January 2027"
+  );
 });
 
 it("gives a dash and no scores for a period with nothing scheduled", () => {

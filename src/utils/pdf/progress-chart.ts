@@ -45,13 +45,10 @@ function renderAxis(plot: Plot): Html[] {
   });
 }
 
-function renderAdherenceMark(
-  { day, x, width }: Column,
-  today: string | undefined
-): HtmlValue {
+function renderAdherenceMark({ day, x, width }: Column): HtmlValue {
   const { bottom } = ADHERENCE_PLOT;
   const barWidth = Math.min(0.7 * width, MAX_BAR_WIDTH);
-  const kind = getDayKind(day, today);
+  const kind = getDayKind(day);
   if (kind === "missed") {
     return html`<circle
       class="missed"
@@ -156,7 +153,7 @@ function renderProgressChart(days: Day[], language: Language): Html {
       <g class="plot-title">
         ${renderLabel(painTitle, AXIS_LABEL_X, PAIN_PLOT.top - 12)}
       </g>
-      ${columns.map((column) => renderAdherenceMark(column, days.at(-1)?.date))}
+      ${columns.map(renderAdherenceMark)}
       ${columns.map((column, index) => renderPainMark(column, days[index - 1]?.pain ?? null))}
       ${renderDateLabels(columns, language)}
     </svg>

@@ -2,7 +2,10 @@ import type { Schemas } from "@/api/types";
 import { i18n } from "@/i18n";
 import { formatDate, formatPercent, joinDetails } from "@/i18n/format";
 import type { Language } from "@/i18n/language";
-import { computeProgressFigures } from "@/utils/progress-figures";
+import {
+  computeProgressFigures,
+  listPeriodDays,
+} from "@/utils/progress-figures";
 
 import { buildDocument, type PdfSource } from "./document";
 import type { PdfFonts } from "./document-styles";
@@ -30,7 +33,7 @@ function renderHeader(
   language: Language
 ): Html {
   const t = i18n.getFixedT(language);
-  const dates = adherence.days.map(({ date }) =>
+  const dates = listPeriodDays(adherence).map(({ date }) =>
     formatDate(date, language, "long")
   );
   return html`
@@ -136,7 +139,7 @@ function buildProgressDocument(
       renderFigures(adherence, language),
       html`<section>
         <h2>${t("progress.dailyAdherence")}</h2>
-        ${renderProgressChart(adherence.days, language)}
+        ${renderProgressChart(listPeriodDays(adherence), language)}
       </section>`,
       renderCompletions(adherence.exercises, language),
     ],

@@ -49,6 +49,16 @@ def test_today_without_feedback_has_no_percent(program, get_report):
     assert list_day_values(get_report(), "percent") == [0, 0, 0, 0, None]
 
 
+def test_period_starts_a_day_earlier_until_today_has_feedback(program, get_report):
+    assert get_report(days=7)["leadingDay"]["date"] == "2027-01-01"
+
+
+def test_period_has_no_leading_day_once_today_has_feedback(post_feedback, get_report):
+    post_feedback()
+
+    assert get_report(days=7)["leadingDay"] is None
+
+
 def test_week_with_an_edit_and_late_delivery_gives_75_percent(
     therapist_client, program, item_ids, post_feedback, get_report, time_machine
 ):

@@ -47,7 +47,7 @@ it("shows a dash for today until it has feedback", async () => {
 
 it.each([
   ["Nothing scheduled", { scheduledCount: 0 }],
-  ["No feedback · Program changed", { hasProgramChange: true }],
+  ["No feedback · Program changed", { percent: 0, hasProgramChange: true }],
   [
     "0 of 4 done · Pain 0 · Difficulty 4",
     { hasFeedback: true, pain: 0, difficulty: 4 },
