@@ -23,6 +23,9 @@ type OutboxState = {
   };
 };
 
+/** The error code of an entry that keeps failing although the server has not refused it. */
+const DEFERRED_ERROR_CODE = "delivery_deferred";
+
 const storesByAccount = new WeakMap<Account, StoreApi<OutboxState>>();
 
 /** Each action writes to `database` first, so the state never holds an entry that a restart loses. */
@@ -78,4 +81,4 @@ function useOutboxEntries(): OutboxEntry[] {
   return useStore(getOutboxStore(useAccount()), (state) => state.entries);
 }
 
-export { getOutbox, getOutboxStore, useOutboxEntries };
+export { DEFERRED_ERROR_CODE, getOutbox, getOutboxStore, useOutboxEntries };

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { translateErrorCode } from "@/api/errors";
 import { Banner } from "@/components/ui/Banner";
+import { DEFERRED_ERROR_CODE } from "@/context/outbox-store";
 import { useToday } from "@/hooks/app/today";
 import { useDailyFeedback } from "@/hooks/feedback/daily-feedback";
 import { useOutboxActions } from "@/hooks/sync/outbox";
@@ -16,7 +17,7 @@ type RefusedFeedbackBannerProps = {
   onOpenFeedback: (date: CalendarDate) => void;
 };
 
-/** Gives the server's reason for a refusal, and a new attempt while `date` still accepts one. */
+/** Says why the feedback of `date` was not sent, and offers a new attempt if one can succeed. */
 function RefusedFeedbackBanner({
   date,
   onOpenFeedback,
@@ -24,7 +25,7 @@ function RefusedFeedbackBanner({
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
-  const { removeEntry } = useOutboxActions();
+  const { removeEntry, retryEntry } = useOutboxActions();
   const { feedback, refusedEntries } = useDailyFeedback(date);
 
   const lastEntry = refusedEntries.at(-1);
@@ -33,6 +34,15 @@ function RefusedFeedbackBanner({
   const reason = translateErrorCode(lastEntry.errorCode);
   const { comment } = lastEntry.request;
 
+  if (lastEntry.errorCode === DEFERRED_ERROR_CODE) {
+    const action = {
+      label: t("common.retry"),
+      onPress: (): void => retryEntry(lastEntry.id),
+    };
+    return (
+      <Banner tone="accent" title={title} message={reason} action={action} />
+    );
+  }
   if (canSubmitFeedback({ date, today, hasFeedback: !!feedback })) {
     const action = {
       label: t("today.refused.resend"),

@@ -26,7 +26,7 @@ const outboxEntries = sqliteTable("outbox_entries", {
   /** The request's id, by which the server recognizes a retry. */
   id: text("id").notNull().unique(),
   payload: text("payload", { mode: "json" }).$type<OutboxPayload>().notNull(),
-  /** Why the server refused the entry. Null while it is pending. */
+  /** Why the entry was refused or deferred. Null while it is pending. */
   errorCode: text("error_code"),
 });
 

@@ -12,7 +12,11 @@ import { queryKeys } from "@/api/query-keys";
 import { decodeClaims, getTokens } from "@/api/tokens";
 import { useAccount } from "@/context/account-context";
 import type { Account } from "@/context/account-data";
-import { getOutbox, getOutboxStore } from "@/context/outbox-store";
+import {
+  DEFERRED_ERROR_CODE,
+  getOutbox,
+  getOutboxStore,
+} from "@/context/outbox-store";
 import { getDatabase, isDatabaseOpen } from "@/db/account-database";
 import type { OutboxEntry } from "@/db/schema/outbox-entries";
 import { reportError } from "@/device/error-reporting";
@@ -20,6 +24,16 @@ import { getBackoffMs } from "@/utils/backoff";
 
 import { removeOutboxEntry } from "./outbox";
 import { sendPayload } from "./outbox-requests";
+
+const MAX_ATTEMPT_COUNT = 5;
+const DEFERRAL_MS = 5 * 60_000;
+
+/** Whether `error` may be specific to one entry, unlike a lost connection or a rate limit. */
+function isEntryFailure(error: unknown): boolean {
+  return error instanceof ApiError ?
+      error.status >= 500
+    : !(error instanceof NetworkError);
+}
 
 /** Whether both the current tokens and the open database are those of `account`. */
 function isAccountOpen({ userId, database }: Account): boolean {
@@ -30,7 +44,8 @@ function isAccountOpen({ userId, database }: Account): boolean {
 
 /**
  * Sends the pending entries of `account` one at a time, oldest first, until the returned function is
- * called or the account closes. A refused entry is skipped. Any other failure is retried with backoff.
+ * called or the account closes. A refused entry is skipped. Any other failure is retried with backoff,
+ * and an entry that keeps failing is deferred, so that it blocks no later one.
  */
 function startOutboxDelivery(account: Account): () => void {
   const abortController = new AbortController();
@@ -38,6 +53,7 @@ function startOutboxDelivery(account: Account): () => void {
   let isSending = false;
   let failureCount = 0;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let requeueTimer: ReturnType<typeof setTimeout> | undefined;
 
   function isStopped(): boolean {
     return signal.aborted || !isAccountOpen(account);
@@ -47,6 +63,14 @@ function startOutboxDelivery(account: Account): () => void {
     if (isStopped()) throw new Error("Outbox delivery has stopped");
   }
 
+  function deferEntry(id: string): void {
+    getOutbox(account).actions.updateEntry(id, {
+      errorCode: DEFERRED_ERROR_CODE,
+    });
+    clearTimeout(requeueTimer);
+    requeueTimer = setTimeout(requeueDeferredEntries, DEFERRAL_MS);
+  }
+
   async function sendEntry({ id, payload }: OutboxEntry): Promise<void> {
     try {
       await sendPayload({ account, signal, throwIfStopped }, payload);
@@ -54,6 +78,10 @@ function startOutboxDelivery(account: Account): () => void {
       removeOutboxEntry(account, id);
     } catch (error) {
       if (isStopped()) return;
+      if (!(error instanceof ApiError || error instanceof NetworkError))
+        reportError(error);
+      if (isEntryFailure(error) && failureCount + 1 >= MAX_ATTEMPT_COUNT)
+        return deferEntry(id);
       if (!isRefusal(error)) throw error;
       getOutbox(account).actions.updateEntry(id, {
         errorCode: getErrorCode(error),
@@ -73,9 +101,7 @@ function startOutboxDelivery(account: Account): () => void {
     isSending = true;
     try {
       await sendEntry(entry);
-    } catch (error) {
-      if (!(error instanceof ApiError || error instanceof NetworkError))
-        reportError(error);
+    } catch {
       retryTimer = setTimeout(sendNextEntry, getBackoffMs(failureCount++));
       return;
     } finally {
@@ -85,12 +111,22 @@ function startOutboxDelivery(account: Account): () => void {
     void sendNextEntry();
   }
 
+  function requeueDeferredEntries(): void {
+    if (isStopped()) return;
+    const { entries, actions } = getOutbox(account);
+    for (const { id, errorCode } of entries)
+      if (errorCode === DEFERRED_ERROR_CODE)
+        actions.updateEntry(id, { errorCode: null });
+  }
+
+  requeueDeferredEntries();
   const unsubscribe = getOutboxStore(account).subscribe(sendNextEntry);
   void sendNextEntry();
 
   return () => {
     unsubscribe();
     clearTimeout(retryTimer);
+    clearTimeout(requeueTimer);
     abortController.abort();
   };
 }

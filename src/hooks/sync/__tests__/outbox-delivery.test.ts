@@ -174,6 +174,43 @@ describe("failures", () => {
   });
 });
 
+describe("an entry that always gets status 500", () => {
+  beforeEach(() => {
+    mockRoute("POST /feedback", () => buildErrorResponse(500, "server_error"));
+    enqueuePayloads(
+      account,
+      buildFeedbackPayload("failing"),
+      buildMessagePayload("later")
+    );
+  });
+
+  it("is deferred, so that a later entry is sent", async () => {
+    await runDelivery(account, 15_000);
+
+    expect(getOutbox(account).entries).toMatchObject([
+      { id: "failing", errorCode: "delivery_deferred" },
+    ]);
+  });
+
+  it("is sent again after five minutes", async () => {
+    await runDelivery(account, 15_000);
+    mockRoute("POST /feedback", handleWrite);
+
+    await jest.advanceTimersByTimeAsync(5 * 60_000);
+
+    expect(listRequestIds()).toEqual(["later", "failing"]);
+  });
+
+  it("is sent again after a restart", async () => {
+    await runDelivery(account, 15_000);
+    mockRoute("POST /feedback", handleWrite);
+
+    await runDelivery(await restartAccount(account));
+
+    expect(listRequestIds()).toEqual(["later", "failing"]);
+  });
+});
+
 describe("sign-out", () => {
   beforeEach(() =>
     enqueuePayloads(
