@@ -1,4 +1,7 @@
 import type { Schemas } from "@/api/types";
+import { i18n } from "@/i18n";
+import { formatDate } from "@/i18n/format";
+import type { Language } from "@/i18n/language";
 import type { PatientDetailTab } from "@/navigation/routes";
 
 import { normalizeSearchText } from "./search-normalization";
@@ -34,13 +37,24 @@ function searchPatients(
   });
 }
 
+/** Puts the highest pain first and then unread messages. Ties keep their order. */
+function sortByUrgency(patients: PatientSummary[]): PatientSummary[] {
+  return [...patients].sort(
+    (first, second) =>
+      (second.highPain?.pain ?? 0) - (first.highPain?.pain ?? 0) ||
+      Math.sign(second.unreadCount) - Math.sign(first.unreadCount)
+  );
+}
+
 /** Under the `all` filter, patients to review have their own section. No section is empty. */
 function buildPatientSections(
   patients: PatientSummary[],
   filter: PatientFilter,
   searchText: string
 ): PatientSection[] {
-  const matches = searchPatients(filterPatients(patients, filter), searchText);
+  const matches = sortByUrgency(
+    searchPatients(filterPatients(patients, filter), searchText)
+  );
   const patientsToReview = filterPatients(matches, "toReview");
   const sections: PatientSection[] =
     filter === "all" && patientsToReview.length > 0 ?
@@ -65,5 +79,34 @@ function getOpeningTab({
   return unreadCount > 0 ? "messages" : "programs";
 }
 
+/** Returns the end date of the patient's active program if that date has passed, or else null. */
+function getPastEndDate({
+  activeProgram,
+  today,
+}: PatientSummary): string | null {
+  const endDate = activeProgram?.endDate;
+  return endDate && endDate < today ? endDate : null;
+}
+
+function describeActiveProgram(
+  patient: PatientSummary,
+  language: Language
+): string {
+  const t = i18n.getFixedT(language);
+  const pastEndDate = getPastEndDate(patient);
+  if (pastEndDate)
+    return t("patients.programEnded", {
+      date: formatDate(pastEndDate, language, "short"),
+    });
+  return patient.activeProgram?.title ?? t("patients.noProgram");
+}
+
 export type { PatientFilter };
-export { buildPatientSections, filterPatients, getOpeningTab, PATIENT_FILTERS };
+export {
+  buildPatientSections,
+  describeActiveProgram,
+  filterPatients,
+  getOpeningTab,
+  getPastEndDate,
+  PATIENT_FILTERS,
+};

@@ -8,7 +8,10 @@ import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { SkeletonList } from "@/components/ui/SkeletonList";
 import { Tag } from "@/components/ui/Tag";
+import { getUnsavedDraft } from "@/context/program-draft-store";
+import { useStartProgram } from "@/hooks/builder/start-program";
 import { usePatient } from "@/hooks/patients/patient";
+import { usePrograms } from "@/hooks/programs/programs";
 import { formatDate } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
 
@@ -22,15 +25,20 @@ function InviteDetails({ patientId }: InviteDetailsProps): ReactElement {
   const language = useLanguage();
   const navigation = useNavigation();
   const patientQuery = usePatient(patientId);
+  const programs = usePrograms(patientId).data;
+  const startProgram = useStartProgram();
   // The purpose stays `join` when the patient joins while this screen is open.
   const [purpose] = useState<"join" | "recovery">(
     patientQuery.data?.userId ? "recovery" : "join"
   );
 
+  /** Opens the Programs tab, and the builder above it if there is no work to go back to. */
   function openPrograms(): void {
     navigation.dispatch(
       StackActions.popTo("PatientDetail", { patientId, tab: "programs" })
     );
+    const isFirstProgram = !programs?.length && !getUnsavedDraft(patientId);
+    if (patientQuery.data && isFirstProgram) startProgram(patientQuery.data);
   }
 
   return (

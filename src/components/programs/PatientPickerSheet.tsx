@@ -12,6 +12,8 @@ import { QueryView } from "@/components/ui/QueryView";
 import { Sheet } from "@/components/ui/Sheet";
 import { SkeletonList } from "@/components/ui/SkeletonList";
 import { usePatientSummaries } from "@/hooks/patients/patient-summaries";
+import { useLanguage } from "@/i18n/language";
+import { describeActiveProgram } from "@/utils/patient-list";
 
 import { SearchableChoices } from "./SearchableChoices";
 
@@ -25,12 +27,19 @@ type PatientPickerSheetProps = {
 /** A sheet's content is not virtualized. */
 const MAX_ROW_COUNT = 30;
 
-/** Asks whom a new program is for. It is open while mounted. */
+const nameCollator = new Intl.Collator();
+
+function compareNames(first: Patient, second: Patient): number {
+  return nameCollator.compare(first.name, second.name);
+}
+
+/** Asks whom a program or an exercise is for. It is open while mounted. */
 function PatientPickerSheet({
   onSelect,
   onClose,
 }: PatientPickerSheetProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const navigation = useNavigation();
   const patientsQuery = usePatientSummaries();
 
@@ -47,9 +56,7 @@ function PatientPickerSheet({
             key={patient.id}
             leading={<Avatar name={patient.name} size={40} />}
             title={patient.name}
-            subtitle={
-              patient.activeProgram?.title ?? t("programs.empty.noActiveTitle")
-            }
+            subtitle={describeActiveProgram(patient, language)}
             onPress={() => {
               onClose();
               onSelect(patient);
@@ -84,7 +91,7 @@ function PatientPickerSheet({
               }}
             />
           : <SearchableChoices
-              choices={patients}
+              choices={[...patients].sort(compareNames)}
               getName={({ name }) => name}
               placeholder={t("builder.patientPicker.search")}
               noMatchesMessage={t("builder.patientPicker.noMatches")}

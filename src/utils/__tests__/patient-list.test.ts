@@ -1,4 +1,8 @@
-import { buildPatientSections, getOpeningTab } from "@/utils/patient-list";
+import {
+  buildPatientSections,
+  describeActiveProgram,
+  getOpeningTab,
+} from "@/utils/patient-list";
 import { buildPatientSummary } from "@test/progress-factories";
 
 const patients = [
@@ -37,6 +41,41 @@ it.each([
 ])("searches for %j", (searchText, expectedSections) => {
   expect(listSections("all", searchText)).toEqual(expectedSections);
 });
+
+it("lists high pain first, then unread messages, then other reasons", () => {
+  const flaggedPatients = [
+    buildPatientSummary({ name: "Amal", needsReview: true, missedDayCount: 5 }),
+    buildPatientSummary({ name: "Ben", needsReview: true, unreadCount: 1 }),
+    buildPatientSummary({
+      name: "Zain",
+      needsReview: true,
+      highPain: { pain: 8 },
+    }),
+  ];
+
+  const [{ data }] = buildPatientSections(flaggedPatients, "all", "");
+
+  expect(data).toMatchObject([
+    { name: "Zain" },
+    { name: "Ben" },
+    { name: "Amal" },
+  ]);
+});
+
+it.each([
+  ["2027-01-08", "Knee"],
+  ["2027-01-07", "Program ended 7 Jan"],
+])(
+  "describes a program whose end date is %s as %j",
+  (endDate, expectedText) => {
+    jest.useFakeTimers({ now: new Date("2027-01-08T12:00") });
+    const patient = buildPatientSummary({
+      activeProgram: { title: "Knee", endDate },
+    });
+
+    expect(describeActiveProgram(patient, "en")).toBe(expectedText);
+  }
+);
 
 it.each([
   ["progress", { highPain: { pain: 8 }, unreadCount: 2 }],

@@ -5,6 +5,8 @@ import { pressButton } from "@test/controls";
 import {
   buildExercise,
   buildPatient,
+  buildProgram,
+  buildProgramItem,
   buildTherapistUser,
   THERAPIST_ID,
 } from "@test/factories";
@@ -14,10 +16,17 @@ import { renderApp } from "@test/render-app";
 
 const exercise = buildExercise();
 
-async function renderExerciseDetail({ recentDosages = [], overrides } = {}) {
+async function renderExerciseDetail({
+  recentDosages = [],
+  overrides,
+  activeProgram = null,
+} = {}) {
   mockRoute("GET /exercises/{id}", { ...exercise, ...overrides });
   mockRoute("GET /recent-dosages", buildPage(recentDosages));
-  mockRoute("GET /patient-summaries", buildPage([buildPatient()]));
+  mockRoute(
+    "GET /patient-summaries",
+    buildPage([buildPatient({ activeProgram })])
+  );
   await renderApp({
     user: buildTherapistUser(),
     route: "ExerciseDetail",
@@ -34,6 +43,23 @@ it("asks for the patient when no draft is open", async () => {
   expect(
     screen.getByRole("button", { name: "Review program for Sam Test" })
   ).toBeOnTheScreen();
+});
+
+it("adds to the patient's active program instead of replacing it", async () => {
+  const activeProgram = buildProgram({
+    items: [buildProgramItem({ id: "existing" })],
+  });
+  mockRoute("GET /programs", buildPage([activeProgram]));
+  await renderExerciseDetail({ activeProgram });
+  await pressButton("Add to program");
+
+  await pressButton(/Sam Test/);
+
+  await screen.findByText("Review program for Sam Test");
+  expect(getOpenDraft()).toMatchObject({
+    programId: activeProgram.id,
+    items: [{ id: "existing" }, { exercise: { id: exercise.id } }],
+  });
 });
 
 it("adds an exercise with its remembered dosage and no side", async () => {
