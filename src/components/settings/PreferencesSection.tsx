@@ -5,17 +5,14 @@ import { useTranslation } from "react-i18next";
 import { LanguageToggle } from "@/components/account/LanguageToggle";
 import { ListRow } from "@/components/ui/ListRow";
 import { ListSection } from "@/components/ui/ListSection";
-import { SwitchRow } from "@/components/ui/SwitchRow";
 import { useUser } from "@/context/user-context";
-import { useUpdateMe } from "@/hooks/account/me";
-import { showErrorToast } from "@/hooks/forms/server-errors";
+
+import { MessageEmailsRow } from "./MessageEmailsRow";
 
 function PreferencesSection(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useUser();
-  const updateMe = useUpdateMe();
-  const pendingUpdate = updateMe.isPending ? updateMe.variables : undefined;
 
   return (
     <ListSection title={t("settings.preferences")}>
@@ -33,20 +30,7 @@ function PreferencesSection(): ReactElement {
           onPress={() => navigation.navigate("Reminders")}
         />
       )}
-      <SwitchRow
-        icon="envelope"
-        tone="accent"
-        title={t("settings.messageEmails")}
-        subtitle={t(
-          user.isEmailConfirmed ?
-            "settings.messageEmailsHint"
-          : "settings.messageEmailsUnavailable"
-        )}
-        value={pendingUpdate?.messageEmailsEnabled ?? user.messageEmailsEnabled}
-        onChange={(messageEmailsEnabled) =>
-          updateMe.mutate({ messageEmailsEnabled }, { onError: showErrorToast })
-        }
-      />
+      <MessageEmailsRow />
     </ListSection>
   );
 }

@@ -41,29 +41,33 @@ function TodayScreen(): ReactElement {
     : <Button label={t("today.submit")} onPress={openTodayFeedback} />;
 
   return (
-    <Screen
-      variant="scroll"
-      header={
-        <ScreenHeader
-          variant="large"
-          title={t("navigation.today")}
-          subtitle={formatDate(today, language, "weekday")}
-        />
-      }
-      footer={checklist !== null && checklist.rows.length > 0 && footer}
-    >
-      <FeedbackNotices onOpenFeedback={setSheetDate} />
-      <QueryView query={programQuery} skeleton={<TodaySkeleton />}>
-        {(program) =>
-          program && checklist ?
-            <TodayContent program={program} checklist={checklist} />
-          : <NoProgramState />
+    <>
+      <Screen
+        // A new day starts at the top, where its notices are.
+        key={today}
+        variant="scroll"
+        header={
+          <ScreenHeader
+            variant="large"
+            title={t("navigation.today")}
+            subtitle={formatDate(today, language, "weekday")}
+          />
         }
-      </QueryView>
+        footer={checklist !== null && checklist.rows.length > 0 && footer}
+      >
+        <FeedbackNotices onOpenFeedback={setSheetDate} />
+        <QueryView query={programQuery} skeleton={<TodaySkeleton />}>
+          {(program) =>
+            program && checklist ?
+              <TodayContent program={program} checklist={checklist} />
+            : <NoProgramState />
+          }
+        </QueryView>
+      </Screen>
       {sheetDate !== null && (
         <FeedbackSheet date={sheetDate} onClose={() => setSheetDate(null)} />
       )}
-    </Screen>
+    </>
   );
 }
 

@@ -22,9 +22,9 @@ import {
 } from "@test/outbox";
 import { renderApp } from "@test/render-app";
 
-function renderPatientSettings() {
+function renderPatientSettings(overrides = {}) {
   return renderApp({
-    user: buildPatientUser(),
+    user: buildPatientUser(overrides),
     route: "PatientTabs",
     params: { screen: "Settings" },
   });
@@ -40,11 +40,19 @@ describe("Settings", () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 
+  it("leads from message emails to Add email when there is no address", async () => {
+    await renderPatientSettings();
+
+    await pressButton(/Message emails/);
+
+    expect(await screen.findByText("Add email")).toBeOnTheScreen();
+  });
+
   it("turns message emails off", async () => {
     const requests = mockRoute("PATCH /me", ({ body }) =>
       buildPatientUser(body)
     );
-    await renderPatientSettings();
+    await renderPatientSettings({ email: "sam@example.com" });
 
     await fireEventAsync.press(
       screen.getByRole("switch", { name: "Message emails" })
@@ -55,7 +63,7 @@ describe("Settings", () => {
 
   it("turns the message emails switch back when saving fails", async () => {
     mockRoute("PATCH /me", buildErrorResponse(403, "permission_denied"));
-    await renderPatientSettings();
+    await renderPatientSettings({ email: "sam@example.com" });
 
     await fireEventAsync.press(
       screen.getByRole("switch", { name: "Message emails" })
