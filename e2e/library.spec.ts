@@ -102,3 +102,14 @@ test("a duplicate of a built-in exercise keeps its video", async () => {
     { nameEn: "Slow bridge", mediaType: "video" },
   ]);
 });
+
+test("an exercise's video plays", async () => {
+  await page.getByRole("searchbox").fill("Glute bridge");
+  await page.getByText("Glute bridge", { exact: true }).click();
+
+  await pressButton(page, "Play video");
+
+  await expect
+    .poll(() => page.locator("video").evaluate((video) => video.currentTime))
+    .toBeGreaterThan(0);
+});

@@ -142,6 +142,15 @@ captureScreen("builder-conflict", async (context) => {
   return page;
 });
 
+captureScreen("builder-exercise-picker", async (context) => {
+  const { page } = await openBuilder(context, "programs.edit");
+  await pressButton(page, context.t("builder.addExercises"));
+  await page
+    .getByRole("checkbox", { name: context.t("library.filters.recent") })
+    .click();
+  return page;
+});
+
 captureScreen("builder-draft-bar", async (context) => {
   const { page } = await openBuilder(context, "programs.start.copyCurrent");
   await pressButton(page, context.t("common.close"));

@@ -68,7 +68,7 @@ async function openTemplates(
     });
   const page = await openApp(therapist);
   await openTab(page, t("navigation.settings"));
-  await pressButton(page, t("templates.title"));
+  await pressButton(page, t("settings.templates"));
   return page;
 }
 

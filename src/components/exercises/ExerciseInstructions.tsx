@@ -31,7 +31,7 @@ function ExerciseInstructions({
     <View style={styles.section}>
       <SectionHeader title={t(`common.languages.${language}`)} />
       <Card style={styles.card}>
-        {language !== appLanguage && (
+        {language !== appLanguage && !!exercise.nameAr && (
           <BilingualText
             en={exercise.nameEn}
             ar={exercise.nameAr}

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import { Keyboard } from "react-native";
 
+import { ApiError } from "@/api/errors";
 import type { Schemas } from "@/api/types";
 import {
   requestConfirmation,
@@ -21,6 +22,7 @@ import {
   type Assignment,
 } from "@/utils/assignment-warnings";
 import { parseDraft } from "@/utils/draft-validation";
+import { getExerciseName } from "@/utils/exercise-name";
 import { isAssigned, type ProgramDraft } from "@/utils/program-draft";
 
 type Program = Schemas["Program"];
@@ -62,6 +64,20 @@ function getSuccessMessage(draft: ProgramDraft, savedProgram: Program): string {
   return i18n.t("builder.assigned", { name: draft.patient.name });
 }
 
+/** Names the item at fault when its exercise was deleted or unshared after it was added. */
+function showSaveError(draft: ProgramDraft, error: unknown): void {
+  const rejectedItem = draft.items.find(
+    (_item, index) =>
+      error instanceof ApiError && `items.${index}.exerciseId` in error.fields
+  );
+  if (!rejectedItem) return showErrorToast(error);
+  const name = getExerciseName(rejectedItem.exercise, getLanguage());
+  showToast({
+    message: i18n.t("builder.errors.unavailableExercise", { name }),
+    tone: "danger",
+  });
+}
+
 /** Validates, confirms and saves the open draft, which stays open unless the save succeeds. */
 function useDraftSubmission({
   recipient,
@@ -99,7 +115,7 @@ function useDraftSubmission({
       const result = await saveMutation.mutateAsync({ draft, content, mode });
       if (!result.hasConflict) closeSavedDraft(draft, result.program);
     } catch (error) {
-      showErrorToast(error);
+      showSaveError(draft, error);
     }
   }
 

@@ -5,9 +5,10 @@ import { StyleSheet, View } from "react-native";
 import { DraftBar } from "@/components/builder/DraftBar";
 import { LanguageToggle } from "@/components/library/LanguageToggle";
 import { LibraryBrowser } from "@/components/library/LibraryBrowser";
+import { AppText } from "@/components/ui/AppText";
+import { BackButton } from "@/components/ui/BackButton";
 import { Screen } from "@/components/ui/Screen";
-import { ScreenHeader } from "@/components/ui/ScreenHeader";
-import { spacing } from "@/constants/theme";
+import { maxFontScales, spacing } from "@/constants/theme";
 import { useLibrarySearchState } from "@/hooks/exercises/library-search-state";
 
 function ExercisePickerScreen(): ReactElement {
@@ -17,17 +18,23 @@ function ExercisePickerScreen(): ReactElement {
   return (
     <Screen
       header={
-        <ScreenHeader
-          title={t("builder.addExercises")}
-          actions={
-            <View style={styles.toggle}>
-              <LanguageToggle
-                value={searchState.language}
-                onChange={searchState.setLanguage}
-              />
-            </View>
-          }
-        />
+        // A centered title would run under the toggle on a narrow phone.
+        <View style={styles.header}>
+          <BackButton variant="back" />
+          <AppText
+            role="heading"
+            weight="semibold"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.compact}
+            style={styles.title}
+          >
+            {t("builder.addExercises")}
+          </AppText>
+          <LanguageToggle
+            value={searchState.language}
+            onChange={searchState.setLanguage}
+          />
+        </View>
       }
     >
       <LibraryBrowser searchState={searchState} />
@@ -37,5 +44,16 @@ function ExercisePickerScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({ toggle: { marginEnd: spacing.md } });
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: spacing.sm,
+    paddingStart: spacing.xs,
+    paddingEnd: spacing.gutter,
+  },
+  title: { flex: 1 },
+});
 
 export { ExercisePickerScreen };

@@ -97,6 +97,22 @@ describe("a new program", () => {
     expect(createRequests).toEqual([]);
   });
 
+  it("names an exercise that was deleted after it was added", async () => {
+    mockRoute(
+      "POST /programs",
+      buildErrorResponse(400, "validation_error", {
+        "items.0.exerciseId": ["does_not_exist"],
+      })
+    );
+    await renderBuilder(buildDraft());
+
+    await pressButton("Assign");
+
+    expect(
+      await screen.findByText(/^Glute bridge is no longer in your library/)
+    ).toBeOnTheScreen();
+  });
+
   it("asks again for a side that was not chosen", async () => {
     await renderBuilder(
       buildDraft({ items: [buildDraftItem({ side: "one_side" })] })
