@@ -43,8 +43,6 @@ function ExercisePickerScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ toggle: { marginEnd: spacing.md } });
-
 const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
