@@ -1,27 +1,12 @@
 - id: ankle-pumps
-  name: { en: Ankle pumps, ar: تحريك الكاحل لأعلى ولأسفل }
+  name: { en: Ankle pumps, ar: تحريك الكاحل للأعلى وللأسفل }
   position: supine
   equipment: [mat]
   aliases:
     en:
-      [
-        foot pumps,
-        calf pumps,
-        ankle dorsiflexion and plantar flexion,
-        DF PF,
-        ankle AROM,
-        circulation exercise,
-        point and flex,
-      ]
-    ar:
-      [
-        مضخة الكاحل,
-        ضخ الكاحل,
-        تحريك القدم فوق وتحت,
-        تمرين الدعسة,
-        دواسة البنزين,
-        تحريك الأنكل,
-      ]
+      [foot pumps, calf pumps, ankle dorsiflexion and plantar flexion, DF PF, ankle AROM,
+       circulation exercise, point and flex, Otago ankle movements, ankle up and down]
+    ar: [مضخة الكاحل, ضخ الكاحل, تحريك القدم فوق وتحت, تمرين الدعسة, دواسة البنزين, تحريك الأنكل]
   steps:
     en:
       - Lie on your back with your legs straight.
@@ -29,7 +14,7 @@
       - Point your feet away from you, keeping your legs still.
     ar:
       - استلقِ على ظهرك وساقاك ممدودتان.
-      - اسحب قدميك لأعلى نحو ساقيك.
+      - اسحب قدميك للأعلى نحو ساقيك.
       - ادفع قدميك بعيدًا عنك مع إبقاء ساقيك ثابتتين.
 
 - id: ankle-circles
@@ -37,14 +22,7 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        ankle rotations,
-        foot circles,
-        ankle circumduction,
-        ankle rolls,
-        ankle ROM,
-      ]
+    en: [ankle rotations, foot circles, ankle circumduction, ankle rolls, ankle ROM]
     ar: [دوائر الكاحل, لف القدم, برم الكاحل, لف الأنكل, تدوير مفصل القدم]
   steps:
     en:
@@ -61,14 +39,7 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        ankle ABCs,
-        foot alphabet,
-        alphabet writing,
-        ankle range of motion,
-        letter tracing,
-      ]
+    en: [ankle ABCs, foot alphabet, alphabet writing, ankle range of motion, letter tracing]
     ar: [أبجدية الكاحل, رسم الحروف بالرجل, كتابة الأحرف بالإجر, تمرين الحروف]
   steps:
     en:
@@ -86,21 +57,9 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        ankle inversion and eversion,
-        active inversion,
-        active eversion,
-        ankle windshield wipers,
-        ankle windscreen wipers,
-        subtalar AROM,
-      ]
-    ar:
-      [
-        قلب القدم للداخل والخارج,
-        لف الرجل لجوه ولبره,
-        برم القدم لجوا ولبرا,
-        مساحات الكاحل,
-      ]
+      [ankle inversion and eversion, active inversion, active eversion, ankle windshield wipers,
+       ankle windscreen wipers, subtalar AROM]
+    ar: [قلب القدم للداخل والخارج, لف الرجل لجوه ولبره, برم القدم لجوا ولبرا, مساحات الكاحل]
   steps:
     en:
       - Sit with your legs straight in front of you.
@@ -119,21 +78,9 @@
   equipment: [mat, towel]
   aliases:
     en:
-      [
-        towel stretch,
-        long sitting calf stretch,
-        gastrocnemius stretch with strap,
-        belt calf stretch,
-        assisted dorsiflexion,
-      ]
-    ar:
-      [
-        إطالة السمانة بالفوطة,
-        شد البطة بالبشكير,
-        تمديد بطة الرجل,
-        إطالة الربلة,
-        سحب القدم بالفوطة,
-      ]
+      [towel stretch, long sitting calf stretch, gastrocnemius stretch with strap,
+       belt calf stretch, assisted dorsiflexion]
+    ar: [إطالة السمانة بالفوطة, شد البطة بالبشكير, تمديد بطة الرجل, إطالة الربلة, سحب القدم بالفوطة]
   steps:
     en:
       - Sit with one leg straight and loop a towel around the ball of that foot.
@@ -152,23 +99,11 @@
   equipment: [wall]
   aliases:
     en:
-      [
-        gastrocnemius stretch,
-        gastroc stretch,
-        runner's stretch,
-        heel cord stretch,
-        Achilles stretch,
-        standing calf stretch,
-      ]
+      [gastrocnemius stretch, gastroc stretch, runner's stretch, heel cord stretch,
+       Achilles stretch, standing calf stretch, ankle dorsiflexion stretch]
     ar:
-      [
-        إطالة السمانة على الحيطة,
-        شد البطة على الجدار,
-        تمديد بطة الرجل عالحيط,
-        إطالة وتر أخيل,
-        استرتش السمانة,
-        إطالة العضلة التوأمية,
-      ]
+      [إطالة السمانة على الحيطة, شد البطة على الجدار, تمديد بطة الرجل عالحيط, إطالة وتر أخيل,
+       استرتش السمانة, إطالة العضلة التوأمية]
   steps:
     en:
       - Face a wall and place both hands on it.
@@ -186,25 +121,13 @@
   position: standing
   equipment: [wall]
   aliases:
-    en:
-      [
-        soleus stretch,
-        heel cord stretch with bent knee,
-        lower calf stretch,
-        deep calf stretch,
-      ]
-    ar:
-      [
-        إطالة العضلة النعلية,
-        إطالة السمانة والركبة متنية,
-        شد أسفل البطة,
-        إطالة وتر أكيلس,
-      ]
+    en: [soleus stretch, heel cord stretch with bent knee, lower calf stretch, deep calf stretch]
+    ar: [إطالة العضلة النعلية, إطالة السمانة والركبة متنية, شد أسفل البطة, إطالة وتر أكيلس]
   steps:
     en:
       - Face a wall with your hands on it and one foot a short step back.
       - Bend both knees, keeping your heels on the floor.
-      - Sink until you feel a stretch low in your back calf.
+      - Sink until you feel a stretch low in the calf of your back leg.
       - Hold, then rise.
     ar:
       - قف مواجهًا الحائط ويداك عليه، وأرجِع إحدى قدميك خطوة قصيرة.
@@ -217,8 +140,7 @@
   position: standing
   equipment: [step, wall]
   aliases:
-    en:
-      [stair stretch, heel hang, heel drop stretch, Achilles stretch on stairs]
+    en: [stair stretch, heel hang, heel drop stretch, Achilles stretch on stairs]
     ar: [إطالة السمانة على السلم, شد البطة على الدرج, تنزيل الكعب من العتبة]
   steps:
     en:
@@ -236,14 +158,8 @@
   equipment: [wall, mat]
   aliases:
     en:
-      [
-        weight-bearing lunge,
-        WBLT,
-        KTW,
-        ankle dorsiflexion mobilisation,
-        ankle dorsiflexion mobilization,
-        ankle rocks,
-      ]
+      [weight-bearing lunge, WBLT, KTW, ankle dorsiflexion mobilisation,
+       ankle dorsiflexion mobilization, ankle rocks, dorsiflexion stretch]
     ar: [الركبة للحيطة, الركبة للجدار, تليين الكاحل, ثني الكاحل مع التحميل]
   steps:
     en:
@@ -252,7 +168,7 @@
       - Move your front knee toward the wall, keeping that heel down.
       - Ease back.
     ar:
-      - اركع على ركبة واحدة مواجهًا الحائط، وقدمك الأمامية على مسافة قصيرة منه.
+      - ارتكز على ركبة واحدة مواجهًا الحائط، وقدمك الأمامية على مسافة قصيرة منه.
       - ضع يديك على الحائط.
       - قرّب ركبتك الأمامية من الحائط مع إبقاء الكعب على الأرض.
       - عُد ببطء.
@@ -262,20 +178,8 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        tibialis anterior stretch,
-        plantar flexion stretch,
-        top of foot stretch,
-        toe drag stretch,
-      ]
-    ar:
-      [
-        إطالة العضلة الظنبوبية الأمامية,
-        شد قصبة الرجل,
-        إطالة وش الرجل,
-        تمديد ظهر القدم,
-      ]
+    en: [tibialis anterior stretch, plantar flexion stretch, top of foot stretch, toe drag stretch]
+    ar: [إطالة العضلة الظنبوبية الأمامية, شد قصبة الرجل, إطالة وش الرجل, تمديد ظهر القدم]
   steps:
     en:
       - Sit near the front of a chair.
@@ -289,27 +193,15 @@
       - اثبت، ثم استرخِ.
 
 - id: band-ankle-plantar-flexion
-  name: { en: Ankle push with band, ar: دفع القدم ضد الشريط المطاطي }
+  name: { en: Ankle push with band, ar: دفع القدم ضد شريط المقاومة }
   position: long_sitting
   equipment: [mat, resistance_band]
   aliases:
     en:
-      [
-        resisted plantar flexion,
-        resisted plantarflexion,
-        Theraband PF,
-        four-way ankle,
-        banded toe point,
-        gas pedal,
-      ]
+      [resisted plantar flexion, resisted plantarflexion, Theraband PF, four-way ankle,
+       banded toe point, gas pedal]
     ar:
-      [
-        الثني الأخمصي بالمقاومة,
-        دفع القدم بالأستك,
-        دعس المطاط,
-        دفش القدم بالمغيطة,
-        ثيراباند الكاحل,
-      ]
+      [الثني الأخمصي بالمقاومة, دفع القدم بالأستك, دعس المطاط, دفش القدم بالمغيطة, ثيراباند الكاحل]
   steps:
     en:
       - Sit with one leg straight and loop a band around the ball of that foot.
@@ -323,25 +215,14 @@
       - عُد ببطء.
 
 - id: band-ankle-dorsiflexion
-  name: { en: Ankle pull with band, ar: سحب القدم ضد الشريط المطاطي }
+  name: { en: Ankle pull with band, ar: سحب القدم ضد شريط المقاومة }
   position: long_sitting
   equipment: [mat, resistance_band]
   aliases:
     en:
-      [
-        resisted dorsiflexion,
-        Theraband DF,
-        four-way ankle,
-        tibialis anterior strengthening,
-        banded toe pull,
-      ]
-    ar:
-      [
-        الثني الظهري بالمقاومة,
-        رفع مشط القدم بالأستك,
-        سحب القدم بالمطاط,
-        شد القدم بالمغيطة,
-      ]
+      [resisted dorsiflexion, Theraband DF, four-way ankle, tibialis anterior strengthening,
+       banded toe pull]
+    ar: [الثني الظهري بالمقاومة, رفع مشط القدم بالأستك, سحب القدم بالمطاط, شد القدم بالمغيطة]
   steps:
     en:
       - Sit with your legs straight and a band fixed to something firm beyond your feet.
@@ -351,29 +232,20 @@
     ar:
       - اجلس وساقاك ممدودتان، وثبّت الشريط في شيء متين أمام قدميك.
       - لُفّ الشريط حول ظهر إحدى قدميك.
-      - اسحب قدمك لأعلى نحو ساقك.
+      - اسحب قدمك للأعلى نحو ساقك.
       - عُد ببطء.
 
 - id: band-ankle-inversion
-  name: { en: Ankle turn in with band, ar: إدارة القدم للداخل بالشريط المطاطي }
+  name: { en: Ankle turn in with band, ar: تدوير القدم للداخل بشريط المقاومة }
   position: long_sitting
   equipment: [mat, resistance_band]
   aliases:
     en:
-      [
-        resisted ankle inversion,
-        Theraband inversion,
-        four-way ankle,
-        tibialis posterior strengthening,
-        tib post,
-      ]
+      [resisted ankle inversion, Theraband inversion, four-way ankle,
+       tibialis posterior strengthening, tib post]
     ar:
-      [
-        قلب القدم للداخل بالمقاومة,
-        لف الرجل لجوه بالأستك,
-        برم القدم لجوا بالمغيطة,
-        تقوية الظنبوبية الخلفية,
-      ]
+      [قلب القدم للداخل بالمقاومة, لف الرجل لجوه بالأستك, برم القدم لجوا بالمغيطة,
+       تقوية الظنبوبية الخلفية]
   steps:
     en:
       - Sit with your legs straight and a band around the front of one foot.
@@ -387,25 +259,16 @@
       - عُد ببطء.
 
 - id: band-ankle-eversion
-  name: { en: Ankle turn out with band, ar: إدارة القدم للخارج بالشريط المطاطي }
+  name: { en: Ankle turn out with band, ar: تدوير القدم للخارج بشريط المقاومة }
   position: long_sitting
   equipment: [mat, resistance_band]
   aliases:
     en:
-      [
-        resisted ankle eversion,
-        Theraband eversion,
-        four-way ankle,
-        peroneal strengthening,
-        fibularis strengthening,
-      ]
+      [resisted ankle eversion, Theraband eversion, four-way ankle, peroneal strengthening,
+       fibularis strengthening]
     ar:
-      [
-        قلب القدم للخارج بالمقاومة,
-        لف الرجل لبره بالأستك,
-        برم القدم لبرا بالمغيطة,
-        تقوية العضلات الشظوية,
-      ]
+      [قلب القدم للخارج بالمقاومة, لف الرجل لبره بالأستك, برم القدم لبرا بالمغيطة,
+       تقوية العضلات الشظوية]
   steps:
     en:
       - Sit with your legs straight and a band looped around both feet.
@@ -424,19 +287,10 @@
   equipment: [chair, small_ball]
   aliases:
     en:
-      [
-        isometric ankle inversion,
-        static inversion,
-        static ankle push in,
-        tibialis posterior isometric,
-      ]
+      [isometric ankle inversion, static inversion, static ankle push in,
+       tibialis posterior isometric]
     ar:
-      [
-        قلب القدم للداخل الثابت,
-        عصر الكورة بين الرجلين,
-        كبس الطابة بين القدمين,
-        انقباض ثابت للكاحل,
-      ]
+      [قلب القدم للداخل الثابت, عصر الكورة بين الرجلين, كبس الطابة بين القدمين, انقباض ثابت للكاحل]
   steps:
     en:
       - Sit on a chair with a small ball on the floor between the fronts of your feet.
@@ -454,20 +308,8 @@
   position: sitting
   equipment: [chair, wall, small_ball]
   aliases:
-    en:
-      [
-        isometric ankle eversion,
-        static eversion,
-        static ankle push out,
-        peroneal isometric,
-      ]
-    ar:
-      [
-        قلب القدم للخارج الثابت,
-        زق الحيطة بجنب الرجل,
-        دفش الحيط بطرف القدم,
-        دف الجدار بالقدم,
-      ]
+    en: [isometric ankle eversion, static eversion, static ankle push out, peroneal isometric]
+    ar: [قلب القدم للخارج الثابت, زق الحيطة بجنب الرجل, دفش الحيط بطرف القدم, دف الجدار بالقدم]
   steps:
     en:
       - Sit beside a wall with a small ball between the wall and the outer edge of your foot.
@@ -485,13 +327,7 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        seated calf raise,
-        sitting heel lifts,
-        soleus raise,
-        seated plantar flexion,
-      ]
+    en: [seated calf raise, sitting heel lifts, soleus raise, seated plantar flexion]
     ar: [رفع الكعب وأنت قاعد, تمرين السمانة على الكرسي, تمرين البطات جالس]
   steps:
     en:
@@ -508,8 +344,7 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [seated toe taps, sitting forefoot lifts, active dorsiflexion, foot taps]
+    en: [seated toe taps, sitting forefoot lifts, active dorsiflexion, foot taps]
     ar: [رفع مشط الرجل وأنت قاعد, رفع الأمشاط على الكرسي, الثني الظهري للكاحل]
   steps:
     en:
@@ -527,22 +362,11 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        calf raises,
-        double-leg heel raise,
-        bilateral heel raise,
-        tiptoes,
-        Otago calf raises,
-        DLHR,
-      ]
+      [calf raises, double-leg heel raise, bilateral heel raise, tiptoes, Otago calf raises, DLHR,
+       isometric calf hold]
     ar:
-      [
-        الوقوف على أطراف الأصابع,
-        الوقوف على طراطيف الصوابع,
-        تمرين السمانة,
-        تمرين البطات,
-        الوقوف على روس الأصابع,
-      ]
+      [الوقوف على أطراف الأصابع, الوقوف على طراطيف الصوابع, تمرين السمانة, تمرين البطات,
+       الوقوف على روس الأصابع, الوقوف على المشط]
   steps:
     en:
       - Stand behind a chair and hold its back.
@@ -558,20 +382,8 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        single-leg calf raise,
-        one-leg heel raise,
-        unilateral calf raise,
-        SLHR,
-        SL calf raise,
-      ]
-    ar:
-      [
-        تمرين السمانة على رجل واحدة,
-        رفع الكعب على إجر وحدة,
-        تمرين البطة برجل وحدة,
-      ]
+    en: [single-leg calf raise, one-leg heel raise, unilateral calf raise, SLHR, SL calf raise]
+    ar: [تمرين السمانة على رجل واحدة, رفع الكعب على إجر وحدة, تمرين البطة برجل وحدة]
   steps:
     en:
       - Hold the back of a chair and stand on one leg.
@@ -588,12 +400,7 @@
   equipment: [chair]
   aliases:
     en: [soleus calf raise, standing soleus raise, bent-knee calf raise]
-    ar:
-      [
-        تقوية العضلة النعلية,
-        تمرين السمانة والركبة متنية,
-        رفع الكعب والركب مثنية,
-      ]
+    ar: [تقوية العضلة النعلية, تمرين السمانة والركبة متنية, رفع الكعب والركب مثنية]
   steps:
     en:
       - Hold the back of a chair and bend your knees a little.
@@ -609,21 +416,8 @@
   position: standing
   equipment: [step, wall]
   aliases:
-    en:
-      [
-        eccentric heel drop,
-        Alfredson,
-        eccentric calf raise,
-        Achilles eccentrics,
-        heel lowering,
-      ]
-    ar:
-      [
-        تمرين ألفريدسون,
-        تمرين وتر أخيل اللامركزي,
-        نزول الكعب من السلمة,
-        تنزيل الكعب عن الدرج,
-      ]
+    en: [eccentric heel drop, Alfredson, eccentric calf raise, Achilles eccentrics, heel lowering]
+    ar: [تمرين ألفريدسون, تمرين وتر أخيل اللامركزي, نزول الكعب من السلمة, تنزيل الكعب عن الدرج]
   steps:
     en:
       - Stand with the balls of your feet on the edge of a step and your hands on a wall or rail.
@@ -643,14 +437,7 @@
   position: standing
   equipment: [chair]
   aliases:
-    en:
-      [
-        Otago toe raises,
-        tibialis raise,
-        standing dorsiflexion,
-        heel stand,
-        forefoot lifts,
-      ]
+    en: [Otago toe raises, tibialis raise, standing dorsiflexion, heel stand, forefoot lifts]
     ar: [الوقوف على الكعبين, رفع مشط الرجل وأنت واقف, الوقوف على الكعوب]
   steps:
     en:
@@ -659,7 +446,7 @@
       - Keep your hips from pushing back.
       - Lower your feet slowly.
     ar:
-      - قف منتصبًا وأمسك بظهر كرسي.
+      - قف معتدلًا وأمسك بظهر كرسي.
       - ارفع مقدمة قدميك ليصبح وزنك على الكعبين.
       - لا تدفع حوضك إلى الخلف.
       - أنزل قدميك ببطء.
@@ -670,14 +457,11 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        plantar fascia stretch,
-        DiGiovanni stretch,
-        arch stretch,
-        toe extension stretch,
-        big toe stretch,
-      ]
-    ar: [إطالة اللفافة الأخمصية, شد بطن الرجل, سحب صوابع الرجل, تمديد كف الإجر]
+      [plantar fascia stretch, DiGiovanni stretch, arch stretch, toe extension stretch,
+       big toe stretch, plantar fasciitis stretch]
+    ar:
+      [إطالة اللفافة الأخمصية, شد بطن الرجل, سحب صوابع الرجل, تمديد كف الإجر, الشوكة العظمية,
+       مسمار الكعب]
   steps:
     en:
       - Sit and rest one ankle on your other thigh.
@@ -696,20 +480,9 @@
   equipment: [chair, small_ball]
   aliases:
     en:
-      [
-        plantar fascia release,
-        golf ball roll,
-        tennis ball roll,
-        arch massage,
-        bottle roll,
-      ]
-    ar:
-      [
-        تدليك باطن القدم,
-        دحرجة الكورة تحت الرجل,
-        الطابة تحت الإجر,
-        مساج اللفافة الأخمصية,
-      ]
+      [plantar fascia release, golf ball roll, tennis ball roll, arch massage, bottle roll,
+       plantar fasciitis roll]
+    ar: [تدليك باطن القدم, دحرجة الكورة تحت الرجل, الطابة تحت الإجر, مساج اللفافة الأخمصية]
   steps:
     en:
       - Sit on a chair with a small ball under one foot.
@@ -725,15 +498,8 @@
   position: sitting
   equipment: [chair, towel]
   aliases:
-    en:
-      [towel curls, towel crunches, toe scrunches, towel grab, foot intrinsics]
-    ar:
-      [
-        لم الفوطة بصوابع الرجل,
-        سحب البشكير بالأصابع,
-        كرمشة الفوطة,
-        تقوية عضلات القدم,
-      ]
+    en: [towel curls, towel crunches, toe scrunches, towel grab, foot intrinsics]
+    ar: [لم الفوطة بصوابع الرجل, سحب البشكير بالأصابع, كرمشة الفوطة, تقوية عضلات القدم]
   steps:
     en:
       - Sit with your bare foot on a towel spread on the floor.
@@ -744,19 +510,29 @@
       - أبقِ كعبك ثابتًا واثنِ أصابعك لتسحب المنشفة نحوك.
       - أرخِ أصابعك ومُدّها لتمسك جزءًا آخر من المنشفة.
 
+- id: marble-pickup
+  name: { en: Marble pickup, ar: التقاط كرة صغيرة بأصابع القدم }
+  position: sitting
+  equipment: [chair, small_ball]
+  aliases:
+    en: [picking up marbles with toes, toe grip, pencil pick-up, foot intrinsics]
+    ar: [لم البلي بصوابع الرجل, التقاط الدحل, التقاط التيل, مسك الأشياء بأصابع الإجر]
+  steps:
+    en:
+      - Sit with a marble or a very small ball on the floor by your bare foot.
+      - Curl your toes around it and lift it off the floor.
+      - Put it down and relax your toes.
+    ar:
+      - اجلس وضع كرة زجاجية أو كرة صغيرة جدًا على الأرض قرب قدمك الحافية.
+      - اقبض عليها بأصابع قدمك وارفعها عن الأرض.
+      - أنزلها وأرخِ أصابعك.
+
 - id: short-foot
   name: { en: Arch lift, ar: رفع قوس القدم }
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        short foot exercise,
-        foot doming,
-        Janda short foot,
-        arch raise,
-        foot core,
-      ]
+    en: [short foot exercise, foot doming, Janda short foot, arch raise, foot core]
     ar: [تمرين القدم القصيرة, تقويس القدم, رفع بطن الرجل, تمرين الفلات فوت]
   steps:
     en:
@@ -818,5 +594,5 @@
       - Straighten your toes and lift them toward you.
     ar:
       - اجلس وساقاك ممدودتان وقدماك حافيتان.
-      - اثنِ أصابع قدمك لأسفل مع إبقاء الكاحل ثابتًا.
+      - اثنِ أصابع قدمك للأسفل مع إبقاء الكاحل ثابتًا.
       - افرد أصابعك وارفعها نحوك.

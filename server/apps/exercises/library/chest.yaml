@@ -4,15 +4,8 @@
   equipment: [mat, pillow]
   aliases:
     en:
-      [
-        diaphragmatic breathing,
-        abdominal breathing,
-        breathing control,
-        deep breathing,
-        relaxed breathing,
-        tummy breathing,
-        DBE,
-      ]
+      [diaphragmatic breathing, abdominal breathing, breathing control, deep breathing,
+       relaxed breathing, tummy breathing, DBE]
     ar: [تنفس الحجاب الحاجز, النفس من البطن, التنفس العميق, تنفس الاسترخاء]
   steps:
     en:
@@ -22,8 +15,8 @@
       - Keep your chest and shoulders relaxed.
     ar:
       - استلقِ على ظهرك وركبتاك مثنيتان، وضع يدًا على صدرك والأخرى على بطنك.
-      - خذ شهيقًا بطيئًا من أنفك ودع بطنك يرتفع.
-      - أخرج الزفير بهدوء ودع بطنك ينخفض.
+      - خذ شهيقًا بطيئًا من أنفك ودَع بطنك يرتفع.
+      - أخرِج الزفير بهدوء ودَع بطنك ينخفض.
       - أبقِ صدرك وكتفيك في استرخاء.
 
 - id: pursed-lip-breathing
@@ -32,15 +25,8 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        PLB,
-        pursed lips,
-        forward lean sitting,
-        tripod position,
-        blow out the candle,
-        COPD breathing,
-        pulmonary rehab,
-      ]
+      [PLB, pursed lips, forward lean sitting, tripod position, blow out the candle, COPD breathing,
+       pulmonary rehab, position of ease]
     ar: [التنفس بزم الشفاه, نفخ الشمعة, النفس بضم الشفايف, تأهيل رئوي]
   steps:
     en:
@@ -51,8 +37,8 @@
     ar:
       - اجلس مائلًا قليلًا للأمام ويداك على فخذيك.
       - خذ شهيقًا هادئًا من أنفك.
-      - ضمّ شفتيك كأنك تصفّر.
-      - أخرج الزفير ببطء من بين شفتيك واجعله أطول من الشهيق.
+      - ضُمّ شفتيك كأنك تصفّر.
+      - أخرِج الزفير ببطء من بين شفتيك واجعله أطول من الشهيق.
 
 - id: rib-expansion-breathing
   name: { en: Rib expansion breathing, ar: التنفس مع توسيع الأضلاع }
@@ -60,15 +46,8 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        thoracic expansion exercise,
-        TEE,
-        lateral costal breathing,
-        basal expansion,
-        segmental breathing,
-        ACBT,
-        deep breaths,
-      ]
+      [thoracic expansion exercise, TEE, lateral costal breathing, basal expansion,
+       segmental breathing, ACBT, deep breaths]
     ar: [توسيع القفص الصدري, التنفس الضلعي, نفخ الضلوع, توسيع الرئة]
   steps:
     en:
@@ -78,7 +57,7 @@
     ar:
       - اجلس معتدلًا ويداك على جانبي أضلاعك السفلية.
       - خذ شهيقًا عميقًا من أنفك واشعر بأضلاعك تتسع تحت يديك.
-      - أخرج الزفير بهدوء ودع أضلاعك تعود.
+      - أخرِج الزفير بهدوء ودَع أضلاعك تعود.
 
 - id: huff-breathing
   name: { en: Huff, ar: الزفير القوي بفم مفتوح }
@@ -86,24 +65,9 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        huffing,
-        huff cough,
-        forced expiration technique,
-        FET,
-        ACBT,
-        active cycle of breathing,
-        airway clearance,
-        chest physio,
-      ]
-    ar:
-      [
-        تقنية الزفير القسري,
-        إخراج البلغم,
-        الكحة الخفيفة,
-        النفخ على المراية,
-        دورة التنفس النشطة,
-      ]
+      [huffing, huff cough, forced expiration technique, FET, ACBT, active cycle of breathing,
+       airway clearance, chest physio]
+    ar: [تقنية الزفير القسري, إخراج البلغم, الكحة الخفيفة, النفخ على المراية, دورة التنفس النشطة]
   steps:
     en:
       - Sit tall with one hand on your belly and breathe in.
@@ -113,8 +77,27 @@
     ar:
       - اجلس معتدلًا وضع يدًا على بطنك وخذ شهيقًا.
       - ضع يدك الأخرى أمام فمك المفتوح.
-      - أخرج الزفير بسرعة كأنك تغطي مرآة بالبخار.
-      - عد إلى التنفس الهادئ.
+      - أخرِج الزفير بسرعة كأنك تنفخ على مرآة ليتكثّف عليها البخار.
+      - عُد إلى التنفس الهادئ.
+
+- id: supported-cough
+  name: { en: Supported cough, ar: السعال مع الدعم بوسادة }
+  position: sitting
+  equipment: [chair, pillow]
+  aliases:
+    en: [splinted cough, cough with pillow, wound support, airway clearance]
+    ar: [الكحة بالمخدة, سند الجرح مع الكحة, السعال المدعوم]
+  steps:
+    en:
+      - Sit and hold a pillow firmly against your chest or stomach.
+      - Breathe in slowly and deeply.
+      - Lean forward a little and cough, keeping the pillow pressed in.
+      - Return to gentle breathing.
+    ar:
+      - اجلس وضُمّ وسادة بإحكام إلى صدرك أو بطنك.
+      - خذ شهيقًا بطيئًا وعميقًا.
+      - مِل للأمام قليلًا واسعل مع مواصلة الضغط على الوسادة.
+      - عُد إلى التنفس الهادئ.
 
 - id: breathing-with-arm-raise
   name: { en: Deep breath with arm raise, ar: التنفس العميق مع رفع الذراعين }
@@ -122,15 +105,9 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        chest expansion with arms,
-        overhead breathing,
-        chest mobility,
-        thoracic mobilisation with breathing,
-        pulmonary rehab,
-      ]
-    ar:
-      [توسيع الصدر, شهيق مع رفع الإيدين, نفس عميق مع رفع الدراعات, تمارين الرئة]
+      [chest expansion with arms, overhead breathing, chest mobility,
+       thoracic mobilisation with breathing, pulmonary rehab]
+    ar: [توسيع الصدر, شهيق مع رفع الإيدين, نفس عميق مع رفع الدراعات, تمارين الرئة]
   steps:
     en:
       - Sit tall with your arms by your sides.
@@ -139,7 +116,7 @@
     ar:
       - اجلس معتدلًا وذراعاك بجانبيك.
       - خذ شهيقًا من أنفك وأنت ترفع ذراعيك إلى الجانبين وللأعلى.
-      - أخرج الزفير من فمك وأنت تنزلهما ببطء.
+      - أخرِج الزفير من فمك وأنت تنزلهما ببطء.
 
 - id: doorway-chest-stretch
   name: { en: Doorway chest stretch, ar: إطالة الصدر عند الباب }
@@ -147,20 +124,8 @@
   equipment: [doorway]
   aliases:
     en:
-      [
-        pec stretch,
-        pectoralis major stretch,
-        pec minor stretch,
-        corner stretch,
-        door frame stretch,
-      ]
-    ar:
-      [
-        إطالة العضلة الصدرية,
-        استرتش الصدر على الباب,
-        فتح الصدر,
-        تمديد الصدر بالزاوية,
-      ]
+      [pec stretch, pectoralis major stretch, pec minor stretch, corner stretch, door frame stretch]
+    ar: [إطالة العضلة الصدرية, استرتش الصدر على الباب, فتح الصدر, تمديد الصدر بالزاوية]
   steps:
     en:
       - Stand in a doorway with one foot ahead and your forearms on the frame.
@@ -171,28 +136,15 @@
       - قف عند الباب وإحدى قدميك للأمام وساعداك على الإطار.
       - انقل وزنك للأمام حتى تشعر بشدّ في صدرك.
       - اثبت دون تقويس ظهرك.
-      - عد ببطء.
+      - عُد ببطء.
 
 - id: seated-chest-opener
-  name: { en: Seated chest stretch, ar: إطالة الصدر مع الجلوس }
+  name: { en: Seated chest stretch, ar: إطالة الصدر جلوسًا }
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        chest opener,
-        seated pec stretch,
-        arms wide stretch,
-        chair chest stretch,
-        posture stretch,
-      ]
-    ar:
-      [
-        فتح الصدر على الكرسي,
-        استرتش الصدر وانت قاعد,
-        فرد الدراعات لورا,
-        تمديد الصدر,
-      ]
+    en: [chest opener, seated pec stretch, arms wide stretch, chair chest stretch, posture stretch]
+    ar: [فتح الصدر على الكرسي, استرتش الصدر وانت قاعد, فرد الدراعات لورا, تمديد الصدر]
   steps:
     en:
       - Sit tall, away from the back of the chair, with your arms out in front.
@@ -203,7 +155,7 @@
       - اجلس معتدلًا بعيدًا عن ظهر الكرسي وذراعاك ممدودتان أمامك.
       - افتح ذراعيك واسعًا واسحب كتفيك للخلف.
       - ارفع صدرك برفق واثبت.
-      - أعد ذراعيك للأمام.
+      - أعِد ذراعيك للأمام.
 
 - id: wall-push-up
   name: { en: Wall push-up, ar: تمرين الضغط على الحائط }
@@ -211,7 +163,7 @@
   equipment: [wall]
   aliases:
     en: [wall press-up, standing push-up, wall press, push-up plus, wall pushup]
-    ar: [ضغط على الحيطة, بوش أب على الجدار, شناو على الطوفة, دفش الحيط]
+    ar: [ضغط على الحيطة, بوش أب على الجدار, شناو على الطوفة, دفش الحيط, ضغط على الجدار]
   steps:
     en:
       - Face a wall with your hands on it at shoulder height and your arms straight.
@@ -229,14 +181,7 @@
   position: quadruped
   equipment: [mat]
   aliases:
-    en:
-      [
-        kneeling press-up,
-        modified push-up,
-        half press-up,
-        three-quarter press-up,
-        knee pushup,
-      ]
+    en: [kneeling press-up, modified push-up, half press-up, three-quarter press-up, knee pushup]
     ar: [ضغط على الركب, بوش أب معدل, شناو على الركب, تقوية الصدر]
   steps:
     en:
@@ -254,13 +199,8 @@
   equipment: [resistance_band]
   aliases:
     en:
-      [
-        theraband chest press,
-        banded forward punch,
-        standing press,
-        resisted push,
-        pec strengthening,
-      ]
+      [theraband chest press, banded forward punch, standing press, resisted push,
+       pec strengthening]
     ar: [ضغط الصدر بالمطاط, دفع الأستك لقدام, تشست برس, بنش بالثيراباند]
   steps:
     en:
@@ -270,23 +210,15 @@
     ar:
       - مرّر الشريط خلف ظهرك وتحت ذراعيك وأمسك طرفيه بيديك.
       - ادفع يديك للأمام حتى تستقيم ذراعاك.
-      - دع مرفقيك ينثنيان ببطء.
+      - دَع مرفقيك ينثنيان ببطء.
 
 - id: dumbbell-floor-press
-  name: { en: Lying chest press with weights, ar: دفع الأثقال مع الاستلقاء }
+  name: { en: Lying chest press with weights, ar: دفع الأثقال أثناء الاستلقاء }
   position: supine
   equipment: [mat, dumbbell]
   aliases:
-    en:
-      [
-        floor press,
-        dumbbell bench press,
-        supine press,
-        supine chest press,
-        pec strengthening,
-      ]
-    ar:
-      [بنش بالدمبل, ضغط الصدر على الأرض, رفع الوزن وانت نايم, تقوية عضلات الصدر]
+    en: [floor press, dumbbell bench press, supine press, supine chest press, pec strengthening]
+    ar: [بنش بالدمبل, ضغط الصدر على الأرض, رفع الوزن وانت نايم, تقوية عضلات الصدر]
   steps:
     en:
       - Lie on your back with your knees bent, elbows on the mat and a weight in each hand.

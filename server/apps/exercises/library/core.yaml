@@ -4,16 +4,8 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        abdominal bracing,
-        transversus abdominis activation,
-        TrA,
-        TA set,
-        drawing-in manoeuvre,
-        ADIM,
-        abdominal hollowing,
-        deep tummy exercise,
-      ]
+      [abdominal bracing, transversus abdominis activation, TrA, TA set, drawing-in manoeuvre, ADIM,
+       abdominal hollowing, deep tummy exercise]
     ar: [تفعيل العضلة المستعرضة, شفط البطن, سحب السرة لجوه, شد الكرش]
   steps:
     en:
@@ -23,32 +15,19 @@
       - Relax slowly.
     ar:
       - استلقِ على ظهرك وركبتاك مثنيتان ويداك على أسفل بطنك.
-      - أخرج الزفير واسحب أسفل بطنك للداخل برفق.
+      - أخرِج الزفير واسحب أسفل بطنك للداخل برفق.
       - اثبت وتنفّس بشكل طبيعي دون تحريك ظهرك.
       - استرخِ ببطء.
 
 - id: lying-march
-  name: { en: Lying march, ar: رفع الركبتين بالتناوب مع الاستلقاء }
+  name: { en: Lying march, ar: رفع الركبتين بالتناوب أثناء الاستلقاء }
   position: supine
   equipment: [mat]
   aliases:
     en:
-      [
-        supine marching,
-        hook lying march,
-        bent knee lift,
-        TrA with march,
-        Pilates knee fold,
-        Sahrmann level 1,
-        lumbar stabilization,
-      ]
-    ar:
-      [
-        المشي في المكان على الظهر,
-        مارش وانت نايم,
-        رفع الركبة مع شد البطن,
-        تثبيت الجذع,
-      ]
+      [supine marching, hook lying march, bent knee lift, TrA with march, Pilates knee fold,
+       Sahrmann level 1, lumbar stabilization]
+    ar: [المشي في المكان على الظهر, مارش وانت نايم, رفع الركبة مع شد البطن, تثبيت الجذع]
   steps:
     en:
       - Lie on your back with your knees bent and tighten your stomach.
@@ -56,32 +35,20 @@
       - Lower it slowly, keeping your back still.
       - Change legs.
     ar:
-      - استلقِ على ظهرك وركبتاك مثنيتان وشدّ بطنك.
+      - استلقِ على ظهرك وركبتاك مثنيتان وشُدّ بطنك.
       - ارفع إحدى قدميك حتى تصبح الركبة فوق الورك.
       - أنزلها ببطء دون تحريك ظهرك.
       - بدّل الساقين.
 
 - id: tabletop-toe-tap
-  name: { en: Lying toe tap, ar: لمس الأرض بالقدم مع الاستلقاء }
+  name: { en: Lying toe tap, ar: لمس الأرض بالقدم أثناء الاستلقاء }
   position: supine
   equipment: [mat]
   aliases:
     en:
-      [
-        tabletop toe taps,
-        90/90 heel taps,
-        Pilates scissors,
-        toe dips,
-        lower abdominal exercise,
-        Sahrmann level 2,
-      ]
-    ar:
-      [
-        تنزيل الرجل من وضع الطاولة,
-        تقوية أسفل البطن,
-        لمس الأرض بصوابع الرجل,
-        معدة سفلي,
-      ]
+      [tabletop toe taps, 90/90 heel taps, Pilates scissors, toe dips, lower abdominal exercise,
+       Sahrmann level 2]
+    ar: [تنزيل الرجل من وضع الطاولة, تقوية أسفل البطن, لمس الأرض بصوابع الرجل, معدة سفلي]
   steps:
     en:
       - Lie on your back with both knees bent and lifted above your hips.
@@ -90,23 +57,16 @@
       - Change legs.
     ar:
       - استلقِ على ظهرك وركبتاك مثنيتان ومرفوعتان فوق وركيك.
-      - شدّ بطنك وأنزل إحدى قدميك حتى تلمس البساط.
+      - شُدّ بطنك وأنزل إحدى قدميك حتى تلمس البساط.
       - ارفعها من جديد دون تقويس ظهرك.
       - بدّل الساقين.
 
 - id: dead-bug
-  name: { en: Dead bug, ar: مد الذراع والساق المعاكسة على الظهر }
+  name: { en: Dead bug, ar: مد الذراع والساق المعاكسة أثناء الاستلقاء }
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        dying bug,
-        deadbug,
-        supine opposite arm and leg,
-        lumbar stabilisation,
-        core stability,
-      ]
+    en: [dying bug, deadbug, supine opposite arm and leg, lumbar stabilisation, core stability]
     ar: [الحشرة الميتة, ديد باج, تمرين الخنفسة, إيد ورجل عكس بعض وانت نايم]
   steps:
     en:
@@ -118,7 +78,7 @@
       - استلقِ على ظهرك وذراعاك نحو السقف وركبتاك مثنيتان فوق وركيك.
       - أنزل ذراعًا خلف رأسك وأنت تفرد الساق المعاكسة لها.
       - أبقِ أسفل ظهرك قريبًا من البساط.
-      - عد ببطء وبدّل الجهتين.
+      - عُد ببطء وبدّل الجهتين.
 
 - id: hand-to-knee-press
   name: { en: Hand to knee press, ar: ضغط اليد على الركبة }
@@ -126,12 +86,8 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        single leg abdominal press,
-        isometric abdominals,
-        static abdominal press,
-        isometric hip flexion with brace,
-      ]
+      [single leg abdominal press, isometric abdominals, static abdominal press,
+       isometric hip flexion with brace]
     ar: [شد البطن الثابت, أيزومترك البطن, زق الركبة بالإيد, دف الركبة باليد]
   steps:
     en:
@@ -142,7 +98,7 @@
     ar:
       - استلقِ على ظهرك وركبتاك مثنيتان، ثم ارفع ركبة فوق الورك.
       - ضع يدك على تلك الفخذ قرب الركبة.
-      - اضغط بيدك وساقك إحداهما على الأخرى دون حركة.
+      - ادفع فخذك بيدك وقاوِم الدفع بساقك دون أي حركة.
       - اثبت وتنفّس بشكل طبيعي، ثم أنزل قدمك.
 
 - id: curl-up
@@ -151,15 +107,8 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        partial sit-up,
-        abdominal crunch,
-        half sit-up,
-        partial curl,
-        trunk curl,
-        ab curl,
-        rectus abdominis strengthening,
-      ]
+      [partial sit-up, abdominal crunch, half sit-up, partial curl, trunk curl, ab curl,
+       rectus abdominis strengthening]
     ar: [تمرين المعدة, كرانش, نص بطن, تقوية عضلات البطن, طحن البطن]
   steps:
     en:
@@ -168,7 +117,7 @@
       - Lower yourself slowly.
     ar:
       - استلقِ على ظهرك وركبتاك مثنيتان ويداك على فخذيك.
-      - ضمّ ذقنك وارفع رأسك وكتفيك وحرّك يديك نحو ركبتيك.
+      - ضُمّ ذقنك وارفع رأسك وكتفيك وحرّك يديك نحو ركبتيك.
       - انزل ببطء.
 
 - id: oblique-curl-up
@@ -176,14 +125,7 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        oblique crunch,
-        oblique curl,
-        twisting sit-up,
-        cross crunch,
-        rotational sit-up,
-      ]
+    en: [oblique crunch, oblique curl, twisting sit-up, cross crunch, rotational sit-up]
     ar: [تقوية عضلات البطن المائلة, كرانش جانبي, تمرين الخواصر, معدة بالورب]
   steps:
     en:
@@ -192,22 +134,15 @@
       - Lower yourself slowly.
     ar:
       - استلقِ على ظهرك وركبتاك مثنيتان.
-      - ارفع رأسك وإحدى كتفيك ومدّ يدك نحو الركبة المعاكسة.
+      - ارفع رأسك وإحدى كتفيك ومُدّ يدك نحو الركبة المعاكسة.
       - انزل ببطء.
 
 - id: quadruped-arm-raise
-  name:
-    { en: Arm raise on hands and knees, ar: رفع الذراع على اليدين والركبتين }
+  name: { en: Arm raise on hands and knees, ar: رفع الذراع على اليدين والركبتين }
   position: quadruped
   equipment: [mat]
   aliases:
-    en:
-      [
-        quadruped arm lift,
-        four point kneeling arm raise,
-        bird dog arms only,
-        all fours arm reach,
-      ]
+    en: [quadruped arm lift, four point kneeling arm raise, bird dog arms only, all fours arm reach]
     ar: [رفع الدراع في وضع الحبو, مد الإيد على أربع, تثبيت الجذع مع رفع اليد]
   steps:
     en:
@@ -216,7 +151,7 @@
       - Keep your back flat and your hips still.
       - Lower it slowly and change arms.
     ar:
-      - ارتكز على يديك وركبتيك وشدّ بطنك.
+      - ارتكز على يديك وركبتيك وشُدّ بطنك.
       - ارفع إحدى ذراعيك للأمام حتى مستوى جسمك.
       - أبقِ ظهرك مستويًا وحوضك ثابتًا.
       - أنزلها ببطء وبدّل الذراعين.
@@ -227,16 +162,9 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        quadruped opposite arm and leg,
-        four point kneeling superman,
-        pointer,
-        birddog,
-        McGill big three,
-        lumbar stabilization,
-      ]
-    ar:
-      [بيرد دوج, الطائر والكلب, كلب الصيد, إيد ورجل عكس بعض على أربع, وضع الحبو]
+      [quadruped opposite arm and leg, four point kneeling superman, pointer, birddog,
+       McGill big three, lumbar stabilization]
+    ar: [بيرد دوج, الطائر والكلب, كلب الصيد, إيد ورجل عكس بعض على أربع, وضع الحبو]
   steps:
     en:
       - Kneel on your hands and knees and tighten your stomach.
@@ -244,8 +172,8 @@
       - Keep your back flat and your hips level.
       - Lower slowly and change sides.
     ar:
-      - ارتكز على يديك وركبتيك وشدّ بطنك.
-      - مدّ ذراعًا للأمام والساق المعاكسة لها للخلف.
+      - ارتكز على يديك وركبتيك وشُدّ بطنك.
+      - مُدّ ذراعًا للأمام والساق المعاكسة لها للخلف.
       - أبقِ ظهرك وحوضك مستويين.
       - أنزلهما ببطء وبدّل الجهتين.
 
@@ -254,8 +182,7 @@
   position: quadruped
   equipment: [mat]
   aliases:
-    en:
-      [bear plank, bear hold, quadruped knee lift, four point hover, beast hold]
+    en: [bear plank, bear hold, quadruped knee lift, four point hover, beast hold]
     ar: [بلانك الدب, وضعية الدب, رفع الركب عن الأرض على أربع]
   steps:
     en:
@@ -265,7 +192,7 @@
       - Lower your knees gently.
     ar:
       - ارتكز على يديك وركبتيك وأطراف قدميك.
-      - شدّ بطنك وارفع ركبتيك قليلًا عن البساط.
+      - شُدّ بطنك وارفع ركبتيك قليلًا عن البساط.
       - اثبت وظهرك مستوٍ وتنفّس بشكل طبيعي.
       - أنزل ركبتيك برفق.
 
@@ -274,14 +201,7 @@
   position: prone
   equipment: [mat]
   aliases:
-    en:
-      [
-        modified plank,
-        half plank,
-        kneeling plank,
-        beginner plank,
-        short lever prone bridge,
-      ]
+    en: [modified plank, half plank, kneeling plank, beginner plank, short lever prone bridge]
     ar: [بلانك معدل, اللوح على الركب, نص بلانك, بلانك للمبتدئين]
   steps:
     en:
@@ -300,15 +220,7 @@
   position: prone
   equipment: [mat]
   aliases:
-    en:
-      [
-        forearm plank,
-        front plank,
-        full plank,
-        prone bridge,
-        elbow plank,
-        abdominal bridge,
-      ]
+    en: [forearm plank, front plank, full plank, prone bridge, elbow plank, abdominal bridge]
     ar: [تمرين اللوح, بلانك كامل, بلانك على الكوع, تمرين الثبات]
   steps:
     en:
@@ -328,13 +240,8 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        modified side plank,
-        half side plank,
-        short side bridge,
-        kneeling side plank,
-        McGill big three,
-      ]
+      [modified side plank, half side plank, short side bridge, kneeling side plank,
+       McGill big three]
     ar: [بلانك جانبي معدل, اللوح الجانبي على الركب, نص بلانك عالجنب]
   steps:
     en:
@@ -353,14 +260,7 @@
   position: side_lying
   equipment: [mat]
   aliases:
-    en:
-      [
-        side bridge,
-        full side plank,
-        lateral plank,
-        oblique plank,
-        McGill big three,
-      ]
+    en: [side bridge, full side plank, lateral plank, oblique plank, McGill big three]
     ar: [اللوح الجانبي, الجسر الجانبي, بلانك عالجنب, تقوية الخواصر]
   steps:
     en:
@@ -379,14 +279,7 @@
   position: standing
   equipment: [resistance_band]
   aliases:
-    en:
-      [
-        Pallof press,
-        anti-rotation press,
-        theraband core press,
-        band press-out,
-        belly press,
-      ]
+    en: [Pallof press, anti-rotation press, theraband core press, band press-out, belly press]
     ar: [بالوف برس, مقاومة لف الجذع بالأستك, دفع المطاط مع ثبات الوسط]
   steps:
     en:
@@ -398,21 +291,14 @@
       - ثبّت الشريط بإحكام بمستوى صدرك وقف وهو إلى جانبك.
       - أمسكه بكلتا يديك عند صدرك.
       - ادفع يديك للأمام دون أن يدور جسمك.
-      - أعدهما ببطء.
+      - أعِدهما ببطء.
 
 - id: band-wood-chop
-  name: { en: Wood chop with band, ar: السحب القطري للجذع بالشريط }
+  name: { en: Wood chop with band, ar: السحب المائل بشريط المقاومة }
   position: standing
   equipment: [resistance_band]
   aliases:
-    en:
-      [
-        woodchop,
-        diagonal chop,
-        high to low chop,
-        resisted trunk rotation,
-        PNF chop,
-      ]
+    en: [woodchop, diagonal chop, high to low chop, resisted trunk rotation, PNF chop]
     ar: [تمرين الحطاب, تقطيع الخشب, لف الوسط بالأستك, دوران الجذع بالمطاط]
   steps:
     en:
@@ -424,29 +310,18 @@
       - ثبّت الشريط بإحكام أعلى من مستوى رأسك وقف وهو إلى جانبك.
       - ارفع يديك وأمسكه بهما.
       - اسحبه للأسفل أمام جسمك نحو الورك البعيد مع تدوير صدرك.
-      - عد ببطء.
+      - عُد ببطء.
 
 - id: exercise-ball-march
-  name:
-    { en: Seated march on exercise ball, ar: رفع الركبة مع الجلوس على الكرة }
+  name: { en: Seated march on exercise ball, ar: رفع الركبة جلوسًا على الكرة }
   position: sitting
   equipment: [exercise_ball]
   aliases:
     en:
-      [
-        Swiss ball marching,
-        gym ball leg lift,
-        stability ball march,
-        physio ball sitting balance,
-        Pilates ball march,
-      ]
+      [Swiss ball marching, gym ball leg lift, stability ball march, physio ball sitting balance,
+       Pilates ball march]
     ar:
-      [
-        المشي على الكرة السويسرية,
-        رفع الرجل على الكورة الطبية,
-        توازن على الطابة,
-        مارش على كرة الجيم,
-      ]
+      [المشي على الكرة السويسرية, رفع الرجل على الكورة الطبية, توازن على الطابة, مارش على كرة الجيم]
   steps:
     en:
       - Sit tall on an exercise ball with your feet flat and your hands on your hips.
@@ -455,23 +330,18 @@
       - Lower your foot slowly and change legs.
     ar:
       - اجلس معتدلًا على كرة التمارين وقدماك على الأرض ويداك على خصرك.
-      - شدّ بطنك وارفع إحدى قدميك عن الأرض.
+      - شُدّ بطنك وارفع إحدى قدميك عن الأرض.
       - أبقِ الكرة ثابتة.
       - أنزل قدمك ببطء وبدّل الساقين.
 
 - id: lying-bicycle
-  name: { en: Lying bicycle, ar: حركة الدراجة مع الاستلقاء }
+  name: { en: Lying bicycle, ar: حركة الدراجة أثناء الاستلقاء }
   position: supine
   equipment: [mat]
   aliases:
     en:
-      [
-        supine cycling,
-        bicycle legs,
-        air cycling,
-        Pilates single leg stretch,
-        alternating leg extension,
-      ]
+      [supine cycling, bicycle legs, air cycling, Pilates single leg stretch,
+       alternating leg extension]
     ar: [تمرين العجلة, تمرين البسكليت, تمرين السيكل, تبديل الرجلين في الهوا]
   steps:
     en:
@@ -481,6 +351,6 @@
       - Keep your lower back close to the mat.
     ar:
       - استلقِ على ظهرك وركبتاك مثنيتان ومرفوعتان فوق وركيك.
-      - شدّ بطنك ومدّ إحدى ساقيك فوق البساط.
+      - شُدّ بطنك ومُدّ إحدى ساقيك فوق البساط.
       - اسحبها نحوك وأنت تمدّ الساق الأخرى.
       - أبقِ أسفل ظهرك قريبًا من البساط.

@@ -3,14 +3,7 @@
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        elbow flexion and extension,
-        elbow AROM,
-        active elbow flexion,
-        arm bend,
-        hand to shoulder,
-      ]
+    en: [elbow flexion and extension, elbow AROM, active elbow flexion, arm bend, hand to shoulder]
     ar: [ثني ومد الكوع, تني وفرد الكوع, طعج الكوع, تحريك الكوع]
   steps:
     en:
@@ -28,20 +21,9 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        elbow flexion stretch,
-        elbow AAROM,
-        passive elbow flexion,
-        self-assisted elbow flexion,
-        elbow PROM,
-      ]
-    ar:
-      [
-        ثني الكوع بمساعدة,
-        تني الكوع بالإيد التانية,
-        إطالة ثني الكوع,
-        تليين الكوع,
-      ]
+      [elbow flexion stretch, elbow AAROM, passive elbow flexion, self-assisted elbow flexion,
+       elbow PROM]
+    ar: [ثني الكوع بمساعدة, تني الكوع بالإيد التانية, إطالة ثني الكوع, تليين الكوع]
   steps:
     en:
       - Sit tall and hold your wrist with your other hand.
@@ -53,25 +35,14 @@
       - اثبت، ثم أنزل ذراعك ببطء.
 
 - id: elbow-extension-stretch
-  name: { en: Elbow straightening stretch, ar: إطالة فرد المرفق }
+  name: { en: Elbow straightening stretch, ar: فرد المرفق بالجاذبية }
   position: supine
   equipment: [mat, towel]
   aliases:
     en:
-      [
-        elbow extension stretch,
-        gravity-assisted elbow extension,
-        passive elbow extension,
-        elbow hang,
-        LLLD elbow stretch,
-      ]
-    ar:
-      [
-        فرد الكوع على فوطة,
-        مد الكوع,
-        تمديد الكوع على بشكير,
-        بسط المرفق بالجاذبية,
-      ]
+      [elbow extension stretch, gravity-assisted elbow extension, passive elbow extension,
+       elbow hang, LLLD elbow stretch]
+    ar: [فرد الكوع على فوطة, مد الكوع, تمديد الكوع على بشكير, بسط المرفق بالجاذبية]
   steps:
     en:
       - Lie on your back with a rolled towel under your upper arm, just above the elbow.
@@ -81,7 +52,7 @@
     ar:
       - استلقِ على ظهرك وضع منشفة ملفوفة تحت عضدك فوق المرفق مباشرة.
       - ابدأ ومرفقك مثني وراحة يدك نحوك.
-      - دع ساعدك ينزل ببطء حتى يستقيم المرفق قدر الإمكان.
+      - دَع ساعدك ينزل ببطء حتى يستقيم المرفق قدر الإمكان.
       - اثبت، ثم اثنِ مرفقك من جديد.
 
 - id: forearm-rotation
@@ -90,23 +61,9 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        pronation and supination,
-        forearm rotation,
-        pro sup,
-        forearm turns,
-        forearm twist,
-        forearm AROM,
-      ]
-    ar:
-      [
-        كب واستلقاء الساعد,
-        الكب والبسط,
-        تدوير الساعد,
-        قلب الكف,
-        لف الإيد,
-        برم الساعد,
-      ]
+      [pronation and supination, forearm rotation, pro sup, forearm turns, forearm twist,
+       forearm AROM, wrist turning]
+    ar: [كب واستلقاء الساعد, الكب والبسط, تدوير الساعد, قلب الكف, لف الإيد, برم الساعد]
   steps:
     en:
       - Sit with your elbow bent and tucked in at your side.
@@ -114,8 +71,8 @@
       - Turn your palm down toward the floor, keeping your elbow still.
     ar:
       - اجلس ومرفقك مثني وملاصق لجنبك.
-      - أدر راحة يدك نحو السقف.
-      - أدرها نحو الأرض مع إبقاء المرفق ثابتًا.
+      - أدِر راحة يدك نحو السقف.
+      - أدِرها نحو الأرض مع إبقاء المرفق ثابتًا.
 
 - id: dumbbell-forearm-rotation
   name: { en: Forearm turn with weight, ar: تدوير الساعد بالثقل }
@@ -123,13 +80,8 @@
   equipment: [table, dumbbell]
   aliases:
     en:
-      [
-        resisted pronation and supination,
-        hammer rotation,
-        weighted forearm twist,
-        supinator strengthening,
-        pronator strengthening,
-      ]
+      [resisted pronation and supination, hammer rotation, weighted forearm twist,
+       supinator strengthening, pronator strengthening]
     ar: [الكب والاستلقاء بمقاومة, لف الساعد بالدمبل, لف الشاكوش, برم الإيد بوزن]
   steps:
     en:
@@ -138,22 +90,15 @@
       - Slowly turn your palm down, keeping your elbow still.
     ar:
       - أسند ساعدك إلى طاولة وأمسك ثقلًا عموديًا خارج الحافة.
-      - أدر راحة يدك للأعلى ببطء.
-      - أدرها للأسفل ببطء مع إبقاء المرفق ثابتًا.
+      - أدِر راحة يدك للأعلى ببطء.
+      - أدِرها للأسفل ببطء مع إبقاء المرفق ثابتًا.
 
 - id: dumbbell-biceps-curl
   name: { en: Biceps curl with weight, ar: ثني المرفق بالثقل }
   position: standing
   equipment: [dumbbell]
   aliases:
-    en:
-      [
-        bicep curl,
-        arm curl,
-        resisted elbow flexion,
-        dumbbell curl,
-        biceps strengthening,
-      ]
+    en: [bicep curl, arm curl, resisted elbow flexion, dumbbell curl, biceps strengthening]
     ar: [بايسبس بالدمبل, تمرين الباي, تقوية العضلة ذات الرأسين, تني الكوع بوزن]
   steps:
     en:
@@ -170,20 +115,8 @@
   position: standing
   equipment: [resistance_band]
   aliases:
-    en:
-      [
-        theraband bicep curl,
-        banded arm curl,
-        elastic elbow flexion,
-        tubing curl,
-      ]
-    ar:
-      [
-        بايسبس بالمطاط,
-        باي بالأستك,
-        ثني الكوع بالثيراباند,
-        تقوية الذراع بالمغيطة,
-      ]
+    en: [theraband bicep curl, banded arm curl, elastic elbow flexion, tubing curl]
+    ar: [بايسبس بالمطاط, باي بالأستك, ثني الكوع بالثيراباند, تقوية الذراع بالمغيطة]
   steps:
     en:
       - Stand on one end of a band and hold the other end, palm facing forward.
@@ -199,20 +132,8 @@
   position: standing
   equipment: [resistance_band]
   aliases:
-    en:
-      [
-        tricep pressdown,
-        resisted elbow extension,
-        theraband triceps extension,
-        triceps pull-down,
-      ]
-    ar:
-      [
-        ترايسبس بالمطاط,
-        تراي بالأستك,
-        مد الكوع بالثيراباند,
-        تقوية العضلة ثلاثية الرؤوس,
-      ]
+    en: [tricep pressdown, resisted elbow extension, theraband triceps extension, triceps pull-down]
+    ar: [ترايسبس بالمطاط, تراي بالأستك, مد الكوع بالثيراباند, تقوية العضلة ثلاثية الرؤوس]
   steps:
     en:
       - Fix a band firmly above head height and stand facing it.
@@ -223,21 +144,16 @@
       - ثبّت الشريط بإحكام أعلى من مستوى رأسك وقف مواجهًا له.
       - أمسك الشريط ومرفقك مثني بجانبك.
       - ادفع يدك للأسفل حتى يستقيم المرفق.
-      - دع مرفقك ينثني ببطء.
+      - دَع مرفقك ينثني ببطء.
 
 - id: lying-triceps-extension
-  name: { en: Lying triceps extension, ar: فرد المرفق بالثقل مع الاستلقاء }
+  name: { en: Lying triceps extension, ar: فرد المرفق بالثقل أثناء الاستلقاء }
   position: supine
   equipment: [mat, dumbbell]
   aliases:
     en:
-      [
-        supine elbow extension,
-        skull crusher,
-        French press,
-        overhead elbow extension,
-        tricep strengthening,
-      ]
+      [supine elbow extension, skull crusher, French press, overhead elbow extension,
+       tricep strengthening]
     ar: [ترايسبس بالدمبل, تراي وانت نايم, مد الكوع وأنت منسدح, فرد الكوع بوزن]
   steps:
     en:
@@ -255,25 +171,14 @@
   equipment: [table, dumbbell]
   aliases:
     en:
-      [
-        eccentric wrist extension,
-        tennis elbow eccentrics,
-        lateral epicondylitis exercise,
-        ECRB loading,
-        wrist drop negatives,
-      ]
-    ar:
-      [
-        بسط الرسغ اللامركزي,
-        تمرين كوع التنس,
-        مرفق لاعب التنس,
-        تنزيل المعصم بالدمبل شوي شوي,
-      ]
+      [eccentric wrist extension, tennis elbow eccentrics, lateral epicondylitis exercise,
+       ECRB loading, wrist drop negatives]
+    ar: [بسط الرسغ اللامركزي, تمرين كوع التنس, مرفق لاعب التنس, تنزيل المعصم بالدمبل شوي شوي]
   steps:
     en:
       - Rest your forearm on a table, palm down, holding a weight over the edge.
       - Use your other hand to lift your wrist up.
-      - Let go, then lower the weight very slowly.
+      - Take that hand away, then lower the weight very slowly.
     ar:
       - أسند ساعدك إلى طاولة وراحة يدك للأسفل، وأمسك ثقلًا خارج الحافة.
       - ارفع رسغك بمساعدة اليد الأخرى.
@@ -285,25 +190,19 @@
   equipment: []
   aliases:
     en:
-      [
-        ulnar nerve flossing,
-        ulnar nerve slider,
-        cubital tunnel exercise,
-        ULNT3,
-        waiter's tray,
-        ulnar neural mobilisation,
-      ]
+      [ulnar nerve flossing, ulnar nerve slider, cubital tunnel exercise, ULNT3, waiter's tray,
+       ulnar neural mobilisation]
     ar: [تحريك العصب الزندي, تزليق عصب الكوع, تمرين النفق المرفقي, حركة الجرسون]
   steps:
     en:
-      - Stand with your arm out to the side at shoulder height.
+      - Stand with your arm out to the side at shoulder height, palm down.
       - Bend your wrist back.
-      - Bend your elbow and gently bring your hand toward your ear.
+      - Bend your elbow and gently bring your fingers toward your ear, palm up.
       - Straighten your arm slowly and relax your wrist.
     ar:
-      - قف وذراعك ممدودة إلى الجانب بمستوى الكتف.
+      - قف وذراعك ممدودة إلى الجانب بمستوى الكتف وراحة يدك للأسفل.
       - اثنِ رسغك للخلف.
-      - اثنِ مرفقك وقرّب يدك من أذنك برفق.
+      - اثنِ مرفقك وقرّب أصابعك من أذنك برفق وراحة يدك للأعلى.
       - افرد ذراعك ببطء وأرخِ رسغك.
 
 - id: radial-nerve-glide
@@ -312,16 +211,9 @@
   equipment: []
   aliases:
     en:
-      [
-        radial nerve flossing,
-        radial nerve slider,
-        waiter's tip,
-        radial tunnel exercise,
-        ULNT2b,
-        radial neural mobilisation,
-      ]
-    ar:
-      [تحريك العصب الكعبري, تزليق عصب الساعد, تمرين النفق الكعبري, حركة البقشيش]
+      [radial nerve flossing, radial nerve slider, waiter's tip, radial tunnel exercise, ULNT2b,
+       radial neural mobilisation]
+    ar: [تحريك العصب الكعبري, تزليق عصب الساعد, تمرين النفق الكعبري, حركة البقشيش]
   steps:
     en:
       - Stand with your arm straight by your side.
@@ -330,6 +222,6 @@
       - Return slowly and relax your wrist.
     ar:
       - قف وذراعك مستقيمة بجانبك.
-      - أدر ذراعك للداخل واثنِ رسغك حتى تتجه راحة يدك للأعلى خلفك.
+      - أدِر ذراعك للداخل واثنِ رسغك حتى تتجه راحة يدك للأعلى خلفك.
       - حرّك ذراعك برفق قليلًا للخلف وبعيدًا عن جسمك.
-      - عد ببطء وأرخِ رسغك.
+      - عُد ببطء وأرخِ رسغك.

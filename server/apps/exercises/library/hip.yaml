@@ -3,7 +3,9 @@
   position: supine
   equipment: [mat]
   aliases:
-    en: [glute sets, gluteal sets, static glutes, isometric gluteal contraction, bottom squeeze, butt squeeze]
+    en:
+      [glute sets, gluteal sets, static glutes, isometric gluteal contraction, bottom squeeze,
+       butt squeeze, buttock clenches]
     ar: [انقباض الألوية الثابت, شد المقعدة, عصر المؤخرة, قبض عضلات المقعدة]
   steps:
     en:
@@ -20,7 +22,9 @@
   position: supine
   equipment: [mat]
   aliases:
-    en: [supine hip abduction, hip abduction slides, lying hip abduction, snow angel legs, hip abd]
+    en:
+      [supine hip abduction, hip abduction slides, lying hip abduction, snow angel legs, hip abd,
+       abduction exercise, hip abduction in bed]
     ar: [تبعيد الورك مستلقيًا, فتح الرجل على الجنب في السرير, سحب الرجل لبره, فتح الإجر لبرا]
   steps:
     en:
@@ -29,7 +33,7 @@
       - Slide it back without crossing the middle of your body.
     ar:
       - استلقِ على ظهرك وساقاك ممدودتان.
-      - حرّك إحدى ساقيك إلى الجانب دون رفعها، وأصابع القدم متجهة لأعلى.
+      - حرّك إحدى ساقيك إلى الجانب دون رفعها، وأصابع القدم متجهة للأعلى.
       - أعِدها دون أن تتجاوز منتصف جسمك.
 
 - id: supine-hip-rotation
@@ -102,12 +106,12 @@
       - Lower slowly.
     ar:
       - استلقِ على ظهرك واثنِ ركبتيك وقدماك على الأرض.
-      - افرد إحدى ساقيك مع إبقاء الفخذين متجاورين.
+      - افرد إحدى ساقيك مع إبقاء الفخذين متجاورتين.
       - ادفع بالقدم الأخرى وارفع حوضك دون أن يميل.
       - انزل ببطء.
 
 - id: band-bridge
-  name: { en: Bridge with band, ar: الجسر بالشريط المطاطي }
+  name: { en: Bridge with band, ar: الجسر بشريط المقاومة }
   position: supine
   equipment: [mat, resistance_band]
   aliases:
@@ -130,8 +134,12 @@
   position: supine
   equipment: [mat, small_ball]
   aliases:
-    en: [isometric hip adduction, adductor squeeze, groin squeeze, pillow squeeze, static adductors, inner thigh squeeze]
-    ar: [تقريب الورك الثابت, عصر الكورة بين الركب, كبس الطابة بين الركبتين, تقوية الضامة, ضغط المخدة بين الركب]
+    en:
+      [isometric hip adduction, adductor squeeze, groin squeeze, pillow squeeze, static adductors,
+       inner thigh squeeze]
+    ar:
+      [تقريب الورك الثابت, عصر الكورة بين الركب, كبس الطابة بين الركبتين, تقوية الضامة,
+       ضغط المخدة بين الركب]
   steps:
     en:
       - Lie on your back with your knees bent and a soft ball between them.
@@ -147,7 +155,9 @@
   position: supine
   equipment: [mat, resistance_band]
   aliases:
-    en: [supine clamshell, hook-lying hip abduction, crook lying abduction with Theraband, supine clam]
+    en:
+      [supine clamshell, hook-lying hip abduction, crook lying abduction with Theraband,
+       supine clam]
     ar: [فتح الركب بالأستك وأنت نايم, تبعيد الوركين بالمطاط, فتح الركب بالمغيطة]
   steps:
     en:
@@ -179,7 +189,7 @@
       - أنزل ركبتك ببطء.
 
 - id: band-clamshell
-  name: { en: Clamshell with band, ar: الصدفة بالشريط المطاطي }
+  name: { en: Clamshell with band, ar: الصدفة بشريط المقاومة }
   position: side_lying
   equipment: [mat, pillow, resistance_band]
   aliases:
@@ -215,12 +225,13 @@
       - أنزلها ببطء.
 
 - id: side-lying-hip-abduction
-  name: { en: Side-lying leg lift, ar: رفع الساق من الاستلقاء الجانبي }
+  name: { en: Side-lying leg lift, ar: رفع الساق أثناء الاستلقاء على الجنب }
   position: side_lying
   equipment: [mat, pillow]
   aliases:
     en: [side-lying hip abduction, side leg raise, lateral leg raise, abduction SLR, glute med lift]
-    ar: [تبعيد الورك على الجنب, رفع الرجل وأنت نايم على جنبك, رفع الإجر عالجنب, رفع الرجل وأنت منسدح]
+    ar:
+      [تبعيد الورك على الجنب, رفع الرجل وأنت نايم على جنبك, رفع الإجر عالجنب, رفع الرجل وأنت منسدح]
   steps:
     en:
       - Lie on your side with your bottom knee bent and your top leg straight.
@@ -243,17 +254,17 @@
   steps:
     en:
       - Lie on your side with your bottom leg straight.
-      - Bend your top leg and place that foot on the floor in front of you.
+      - Bend your top leg and place that foot on the mat in front of you.
       - Lift your bottom leg, keeping the knee straight.
       - Lower slowly.
     ar:
       - استلقِ على جنبك وافرد الساق السفلى.
-      - اثنِ الساق العليا وضع قدمها على الأرض أمامك.
+      - اثنِ الساق العليا وضع قدمها على البساط أمامك.
       - ارفع الساق السفلى مع إبقاء ركبتها مستقيمة.
       - أنزلها ببطء.
 
 - id: prone-hip-extension
-  name: { en: Face-down leg lift, ar: رفع الساق من الاستلقاء على البطن }
+  name: { en: Face-down leg lift, ar: رفع الساق أثناء الانبطاح }
   position: prone
   equipment: [mat]
   aliases:
@@ -261,7 +272,7 @@
     ar: [بسط الورك على البطن, رفع الرجل لورا وأنت نايم على بطنك, رفع الإجر عالبطن, مد الورك منبطحًا]
   steps:
     en:
-      - Lie on your front with your forehead on your hands.
+      - Lie face down with your forehead on your hands.
       - Squeeze your buttock and lift one leg a little, keeping the knee straight.
       - Keep your hips on the mat.
       - Lower slowly.
@@ -272,32 +283,36 @@
       - أنزل ساقك ببطء.
 
 - id: prone-bent-knee-hip-extension
-  name: { en: Face-down bent-knee lift, ar: رفع الفخذ مع ثني الركبة على البطن }
+  name: { en: Face-down bent-knee lift, ar: رفع الفخذ مع ثني الركبة أثناء الانبطاح }
   position: prone
   equipment: [mat]
   aliases:
-    en: [prone hip extension with knee bent, prone glute lift, gluteus maximus lift, prone heel to ceiling]
+    en:
+      [prone hip extension with knee bent, prone glute lift, gluteus maximus lift,
+       prone heel to ceiling]
     ar: [بسط الورك مع ثني الركبة, رفع الفخذ لورا والركبة متنية, تقوية الألوية الكبرى]
   steps:
     en:
-      - Lie on your front and bend one knee so your sole faces the ceiling.
+      - Lie face down and bend one knee so your sole faces the ceiling.
       - Lift that thigh just off the mat without arching your back.
       - Lower slowly.
     ar:
       - استلقِ على بطنك واثنِ إحدى ركبتيك ليتجه باطن القدم نحو السقف.
       - ارفع فخذك قليلًا عن البساط دون تقويس ظهرك.
-      - أنزله ببطء.
+      - أنزلها ببطء.
 
 - id: prone-hip-rotation
-  name: { en: Face-down hip rotation, ar: تدوير الورك من الاستلقاء على البطن }
+  name: { en: Face-down hip rotation, ar: تدوير الورك أثناء الانبطاح }
   position: prone
   equipment: [mat]
   aliases:
-    en: [prone hip internal rotation, prone hip external rotation, prone hip IR ER, prone windshield wipers, prone windscreen wipers]
+    en:
+      [prone hip internal rotation, prone hip external rotation, prone hip IR ER,
+       prone windshield wipers, prone windscreen wipers]
     ar: [دوران الورك منبطحًا, تمرين المساحات على البطن, برم الورك لجوا ولبرا]
   steps:
     en:
-      - Lie on your front and bend one knee so your sole faces the ceiling.
+      - Lie face down and bend one knee so your sole faces the ceiling.
       - Let your foot move inward, over your other leg.
       - Move it outward, away from your other leg.
       - Keep both hips on the mat.
@@ -312,18 +327,20 @@
   position: quadruped
   equipment: [mat]
   aliases:
-    en: [quadruped rock back, quadruped rocking, four-point kneeling hip flexion, heel sits, backward rocking]
+    en:
+      [quadruped rock back, quadruped rocking, four-point kneeling hip flexion, heel sits,
+       backward rocking]
     ar: [الرجوع لورا من وضع الحبو, التأرجح على أربع, ثني الورك على أربع]
   steps:
     en:
-      - Start on your hands and knees with your back flat.
+      - Kneel on your hands and knees with your back flat.
       - Move your hips back toward your heels.
       - Stop before your back starts to round.
       - Return slowly.
     ar:
       - ارتكز على يديك وركبتيك وظهرك مستوٍ.
       - أرجِع حوضك نحو كعبيك.
-      - توقف قبل أن يبدأ ظهرك بالتقوّس.
+      - توقف قبل أن يبدأ ظهرك بالتحدّب.
       - عُد ببطء.
 
 - id: donkey-kick
@@ -331,18 +348,20 @@
   position: quadruped
   equipment: [mat]
   aliases:
-    en: [quadruped hip extension, glute kickback, four-point kneeling hip extension, all fours bent-knee lift]
+    en:
+      [quadruped hip extension, glute kickback, four-point kneeling hip extension,
+       all fours bent-knee lift]
     ar: [دونكي كيك, الرفسة الخلفية, رفع الرجل لورا من وضع الحبو, بسط الورك على أربع]
   steps:
     en:
-      - Start on your hands and knees.
+      - Kneel on your hands and knees.
       - Keep one knee bent and lift that foot toward the ceiling.
       - Stop when your thigh is level with your body, without arching your back.
       - Lower slowly.
     ar:
       - ارتكز على يديك وركبتيك.
       - أبقِ إحدى ركبتيك مثنية وارفع قدمها نحو السقف.
-      - توقف عندما يصبح فخذك بمستوى جسمك دون تقويس ظهرك.
+      - توقف عندما تصبح فخذك بمستوى جسمك دون تقويس ظهرك.
       - أنزل ساقك ببطء.
 
 - id: fire-hydrant
@@ -354,7 +373,7 @@
     ar: [فاير هايدرنت, فتح الرجل للجنب من وضع الحبو, تبعيد الورك على أربع]
   steps:
     en:
-      - Start on your hands and knees.
+      - Kneel on your hands and knees.
       - Keep one knee bent and lift it out to the side.
       - Keep your back and pelvis level.
       - Lower slowly.
@@ -378,7 +397,7 @@
       - Lower it slowly.
       - Lift the other knee.
     ar:
-      - اجلس منتصبًا وأمسك بجانبي الكرسي.
+      - اجلس معتدلًا وأمسك بجانبي الكرسي.
       - ارفع إحدى ركبتيك دون أن تميل إلى الخلف.
       - أنزلها ببطء.
       - ارفع الركبة الأخرى.
@@ -396,7 +415,7 @@
       - Keep your knee in place and swing your foot out to the side.
       - Bring it back slowly.
     ar:
-      - اجلس منتصبًا وارفع إحدى قدميك قليلًا عن الأرض.
+      - اجلس معتدلًا وارفع إحدى قدميك قليلًا عن الأرض.
       - أبقِ ركبتك في مكانها وحرّك قدمك إلى الخارج.
       - أعِدها ببطء.
 
@@ -413,7 +432,7 @@
       - Keep your knee in place and swing your foot inward, in front of your other shin.
       - Bring it back slowly.
     ar:
-      - اجلس منتصبًا وارفع إحدى قدميك قليلًا عن الأرض.
+      - اجلس معتدلًا وارفع إحدى قدميك قليلًا عن الأرض.
       - أبقِ ركبتك في مكانها وحرّك قدمك إلى الداخل أمام الساق الأخرى.
       - أعِدها ببطء.
 
@@ -422,7 +441,9 @@
   position: sitting
   equipment: [chair, resistance_band]
   aliases:
-    en: [seated hip abduction, seated clamshell, sitting Theraband abduction, seated band pull-apart for hips]
+    en:
+      [seated hip abduction, seated clamshell, sitting Theraband abduction,
+       seated band pull-apart for hips]
     ar: [فتح الركب بالأستك وأنت قاعد, تبعيد الورك بالمطاط جالسًا, فتح الركب بالمغيطة عالكرسي]
   steps:
     en:
@@ -439,7 +460,8 @@
   position: standing
   equipment: [chair]
   aliases:
-    en: [standing side leg raise, sideways leg lift, Otago side hip strengthening, hip abd, side kick]
+    en:
+      [standing side leg raise, sideways leg lift, Otago side hip strengthening, hip abd, side kick]
     ar: [تبعيد الورك واقفًا, فتح الرجل للجنب وأنت واقف, رفع الإجر عالجنب, إبعاد الفخذ]
   steps:
     en:
@@ -448,7 +470,7 @@
       - Keep your body upright.
       - Lower slowly.
     ar:
-      - قف منتصبًا بجانب كرسي وأمسك بظهره.
+      - قف معتدلًا بجانب كرسي وأمسك بظهره.
       - ارفع الساق البعيدة عن الكرسي إلى الجانب وأصابعها متجهة إلى الأمام.
       - أبقِ جذعك مستقيمًا.
       - أنزل ساقك ببطء.
@@ -469,7 +491,7 @@
     ar:
       - قف خلف كرسي وأمسك بظهره.
       - حرّك إحدى ساقيك إلى الخلف وركبتها مستقيمة.
-      - أبقِ جذعك منتصبًا دون تقويس ظهرك.
+      - أبقِ جذعك معتدلًا دون تقويس ظهرك.
       - أعِد ساقك ببطء.
 
 - id: standing-hip-flexion
@@ -485,12 +507,12 @@
       - Lift one knee in front of you, no higher than your hip.
       - Lower it slowly.
     ar:
-      - قف منتصبًا بجانب حائط وضع يدك عليه.
+      - قف معتدلًا بجانب حائط وضع يدك عليه.
       - ارفع إحدى ركبتيك أمامك دون أن تتجاوز مستوى الورك.
       - أنزلها ببطء.
 
 - id: band-hip-abduction
-  name: { en: Hip abduction with band, ar: رفع الساق جانبًا بالشريط المطاطي }
+  name: { en: Hip abduction with band, ar: رفع الساق جانبًا بشريط المقاومة }
   position: standing
   equipment: [chair, resistance_band]
   aliases:
@@ -505,11 +527,11 @@
     ar:
       - قف والشريط حول كاحليك وأمسك بظهر كرسي.
       - حرّك إحدى ساقيك إلى الجانب ضد الشريط.
-      - أبقِ جذعك منتصبًا وأصابع قدمك إلى الأمام.
+      - أبقِ جذعك معتدلًا وأصابع قدمك إلى الأمام.
       - أعِد ساقك ببطء.
 
 - id: band-hip-extension
-  name: { en: Hip extension with band, ar: رفع الساق للخلف بالشريط المطاطي }
+  name: { en: Hip extension with band, ar: رفع الساق للخلف بشريط المقاومة }
   position: standing
   equipment: [chair, resistance_band]
   aliases:
@@ -524,11 +546,11 @@
     ar:
       - قف والشريط حول كاحليك وأمسك بظهر كرسي.
       - حرّك إحدى ساقيك إلى الخلف ضد الشريط وركبتها مستقيمة.
-      - أبقِ جذعك منتصبًا.
+      - أبقِ جذعك معتدلًا.
       - أعِد ساقك ببطء.
 
 - id: band-hip-flexion
-  name: { en: Hip flexion with band, ar: رفع الساق للأمام بالشريط المطاطي }
+  name: { en: Hip flexion with band, ar: رفع الساق للأمام بشريط المقاومة }
   position: standing
   equipment: [chair, resistance_band]
   aliases:
@@ -547,7 +569,7 @@
       - أعِد ساقك ببطء.
 
 - id: band-hip-adduction
-  name: { en: Hip adduction with band, ar: ضم الساق بالشريط المطاطي }
+  name: { en: Hip adduction with band, ar: ضم الساق بشريط المقاومة }
   position: standing
   equipment: [chair, resistance_band]
   aliases:
@@ -566,7 +588,7 @@
       - أعِدها ببطء.
 
 - id: lateral-band-walk
-  name: { en: Side steps with band, ar: المشي الجانبي بالشريط المطاطي }
+  name: { en: Side steps with band, ar: المشي الجانبي بشريط المقاومة }
   position: standing
   equipment: [resistance_band]
   aliases:
@@ -581,7 +603,7 @@
     ar:
       - قف والشريط فوق ركبتيك مباشرة.
       - اثنِ وركيك وركبتيك قليلًا.
-      - اخطُ إلى الجانب ثم أتبِعها بالقدم الأخرى مع إبقاء الشريط مشدودًا.
+      - اخطُ بإحدى قدميك إلى الجانب ثم أتبِعها بالقدم الأخرى مع إبقاء الشريط مشدودًا.
       - عُد في الاتجاه المعاكس.
 
 - id: hip-hike
@@ -606,7 +628,9 @@
   position: standing
   equipment: []
   aliases:
-    en: [single-leg RDL, SLDL, single-leg Romanian deadlift, arabesque, golfer's lift, single-leg hip hinge]
+    en:
+      [single-leg RDL, SLDL, single-leg Romanian deadlift, arabesque, golfer's lift,
+       single-leg hip hinge]
     ar: [ديدلفت برجل واحدة, الرفعة الرومانية على رجل وحدة, تمرين الميزان]
   steps:
     en:
@@ -621,12 +645,15 @@
       - عُد إلى الوقوف.
 
 - id: kneeling-hip-flexor-stretch
-  name: { en: Kneeling hip flexor stretch, ar: إطالة مقدمة الورك على الركبة }
+  name: { en: Kneeling hip flexor stretch, ar: إطالة مقدمة الورك بالارتكاز على الركبة }
   position: half_kneeling
   equipment: [mat]
   aliases:
-    en: [iliopsoas stretch, psoas stretch, half-kneeling lunge stretch, low lunge, front of hip stretch]
-    ar: [إطالة العضلة الحرقفية القطنية, إطالة قابضات الورك, استرتش الحوض من قدام, تمديد ثانيات الورك]
+    en:
+      [iliopsoas stretch, psoas stretch, half-kneeling lunge stretch, low lunge,
+       front of hip stretch]
+    ar:
+      [إطالة العضلة الحرقفية القطنية, إطالة قابضات الورك, استرتش الحوض من قدام, تمديد ثانيات الورك]
   steps:
     en:
       - Kneel on one knee with your other foot flat in front.
@@ -634,8 +661,8 @@
       - Shift forward until you feel a stretch at the front of the kneeling hip.
       - Hold, then ease back.
     ar:
-      - اركع على ركبة واحدة وضع القدم الأخرى أمامك.
-      - أمِل حوضك إلى الخلف وأبقِ جذعك منتصبًا.
+      - ارتكز على ركبة واحدة وضع القدم الأخرى أمامك.
+      - أدخِل حوضك تحتك وأبقِ جذعك معتدلًا.
       - تقدّم بجسمك حتى تشعر بشدّ في مقدمة ورك الساق الخلفية.
       - اثبت، ثم عُد ببطء.
 
@@ -653,7 +680,7 @@
       - Let the other leg lower over the edge.
       - Hold, then lift it back up.
     ar:
-      - استلقِ على ظهرك وحوضك عند طرف سرير ثابت، وركبتاك مثنيتان لأعلى.
+      - استلقِ على ظهرك وحوضك عند طرف سرير ثابت، وركبتاك مثنيتان للأعلى.
       - ضُمّ إحدى ركبتيك نحو صدرك.
       - دَع الساق الأخرى تتدلى من الحافة.
       - اثبت، ثم ارفعها.
@@ -663,18 +690,20 @@
   position: supine
   equipment: [mat]
   aliases:
-    en: [figure 4 stretch, supine glute stretch, FABER stretch, reclined pigeon, supine piriformis stretch]
+    en:
+      [figure 4 stretch, supine glute stretch, FABER stretch, reclined pigeon,
+       supine piriformis stretch]
     ar: [إطالة رقم أربعة, إطالة الألوية, استرتش المقعدة, رجل على رجل وأنت نايم]
   steps:
     en:
       - Lie on your back with your knees bent.
       - Rest one ankle on your other thigh, just above the knee.
-      - Hold the lower thigh and draw it toward you.
+      - Clasp your hands behind the lower thigh and draw it toward you.
       - Hold, then lower slowly.
     ar:
       - استلقِ على ظهرك واثنِ ركبتيك.
-      - ضع أحد كاحليك على الفخذ الآخر فوق الركبة.
-      - أمسك الفخذ السفلي واسحبه نحوك.
+      - ضع أحد كاحليك على الفخذ الأخرى فوق الركبة.
+      - أمسك الفخذ السفلى من الخلف بيديك واسحبها نحوك.
       - اثبت، ثم انزل ببطء.
 
 - id: seated-figure-four-stretch
@@ -691,13 +720,13 @@
       - Lean forward from your hips with your back straight.
       - Hold, then sit up.
     ar:
-      - اجلس منتصبًا وضع أحد كاحليك على الفخذ الآخر.
+      - اجلس معتدلًا وضع أحد كاحليك على الفخذ الأخرى.
       - دَع الركبة المرفوعة تسترخي إلى الجانب.
       - مِل إلى الأمام من الوركين وظهرك مستقيم.
       - اثبت، ثم اعتدل.
 
 - id: piriformis-stretch
-  name: { en: Knee to opposite shoulder, ar: سحب الركبة نحو الكتف المقابل }
+  name: { en: Knee to opposite shoulder, ar: سحب الركبة نحو الكتف المقابلة }
   position: supine
   equipment: [mat]
   aliases:
@@ -711,7 +740,7 @@
       - Hold, then release.
     ar:
       - استلقِ على ظهرك وأمسك إحدى ركبتيك بيديك.
-      - اسحبها نحو الكتف المقابل.
+      - اسحبها نحو الكتف المقابلة.
       - أبقِ حوضك ملامسًا للبساط.
       - اثبت، ثم أرخِها.
 
@@ -739,7 +768,8 @@
   position: standing
   equipment: []
   aliases:
-    en: [standing adductor stretch, standing groin stretch, long adductor stretch, side lunge stretch]
+    en:
+      [standing adductor stretch, standing groin stretch, long adductor stretch, side lunge stretch]
     ar: [إطالة العضلات المقربة, إطالة الضامة واقفًا, استرتش الضامة, تمديد الفخذ من جوا]
   steps:
     en:
@@ -758,7 +788,9 @@
   position: standing
   equipment: [wall]
   aliases:
-    en: [ITB stretch, IT band stretch, iliotibial band stretch, TFL stretch, tensor fasciae latae stretch]
+    en:
+      [ITB stretch, IT band stretch, iliotibial band stretch, TFL stretch,
+       tensor fasciae latae stretch]
     ar: [إطالة الشريط الحرقفي الظنبوبي, إطالة السبيل الحرقفي, استرتش الفخذ من بره, تمديد جنب الفخذ]
   steps:
     en:

@@ -3,8 +3,12 @@
   position: long_sitting
   equipment: [mat, towel]
   aliases:
-    en: [quad sets, static quads, static quadriceps, isometric quadriceps, SQ, QS, knee push-downs, towel press]
-    ar: [انقباض الرباعية الثابت, ضغط الفوطة تحت الركبة, كبس البشكير بالركبة, تقوية العضلة الرباعية, تمرين الكواد]
+    en:
+      [quad sets, static quads, static quadriceps, isometric quadriceps, SQ, QS, knee push-downs,
+       towel press]
+    ar:
+      [انقباض الرباعية الثابت, ضغط الفوطة تحت الركبة, كبس البشكير بالركبة, تقوية العضلة الرباعية,
+       تمرين الكواد]
   steps:
     en:
       - Sit with one leg straight and a small rolled towel under that knee.
@@ -28,8 +32,8 @@
       - Press that heel down as if pulling it toward you, without letting it move.
       - Hold, then relax.
     ar:
-      - استلقِ على ظهرك واثنِ إحدى ركبتيك قليلًا وأصابع القدم لأعلى.
-      - اضغط بكعبك لأسفل كأنك تسحبه نحوك دون أن يتحرك.
+      - استلقِ على ظهرك واثنِ إحدى ركبتيك قليلًا وأصابع القدم للأعلى.
+      - اضغط بكعبك للأسفل كأنك تسحبه نحوك دون أن يتحرك.
       - اثبت، ثم استرخِ.
 
 - id: heel-slide
@@ -37,8 +41,12 @@
   position: supine
   equipment: [mat]
   aliases:
-    en: [supine knee flexion, knee bends in lying, hip and knee flexion, bed-supported knee bend, knee AROM]
-    ar: [انزلاق الكعب, ثني الركبة مستلقيًا, تني الركبة على السرير, زحلقة الكعب, طعج الركبة, عطف الركبة]
+    en:
+      [supine knee flexion, knee bends in lying, hip and knee flexion, bed-supported knee bend,
+       knee AROM]
+    ar:
+      [انزلاق الكعب, ثني الركبة مستلقيًا, تني الركبة على السرير, زحلقة الكعب, طعج الركبة,
+       عطف الركبة]
   steps:
     en:
       - Lie on your back with your legs straight.
@@ -47,7 +55,7 @@
       - Slide back until your leg is straight.
     ar:
       - استلقِ على ظهرك وساقاك ممدودتان.
-      - اسحب أحد كعبيك نحو حوضك دون رفعه لتنثني الركبة.
+      - اسحب أحد كعبيك نحو حوضك دون أن ترفع الكعب، لتنثني الركبة.
       - أبقِ ركبتك متجهة نحو السقف.
       - أعِد كعبك حتى تستقيم ساقك.
 
@@ -56,7 +64,9 @@
   position: long_sitting
   equipment: [mat, strap]
   aliases:
-    en: [assisted heel slide, active-assisted knee flexion, AAROM knee flexion, towel heel slide, belt knee bend]
+    en:
+      [assisted heel slide, active-assisted knee flexion, AAROM knee flexion, towel heel slide,
+       belt knee bend]
     ar: [ثني الركبة بمساعدة, تني الركبة بالفوطة, سحب الرجل بالقشاط, سحب الركبة بالشرشف]
   steps:
     en:
@@ -67,6 +77,25 @@
       - اجلس وساقاك ممدودتان، ولُفّ حزامًا حول إحدى قدميك.
       - اسحب الحزام لتساعد كعبك على الانزلاق نحوك.
       - اثبت، ثم افرد ساقك ببطء.
+
+- id: patellar-glide
+  name: { en: Kneecap glide, ar: تحريك صابونة الركبة }
+  position: long_sitting
+  equipment: [mat]
+  aliases:
+    en: [patellar mobilisation, patellar glides, patella self-mobilization]
+    ar: [تحريك الرضفة, تليين الصابونة, زحلقة الصابونة]
+  steps:
+    en:
+      - Sit with your leg straight and your thigh relaxed.
+      - Place your fingertips on the edges of your kneecap.
+      - Slide it gently from side to side.
+      - Slide it gently toward your foot, then toward your hip.
+    ar:
+      - اجلس وساقك ممدودة وفخذك مسترخية.
+      - ضع أطراف أصابعك على حواف صابونة الركبة.
+      - حرّكها برفق من جانب إلى آخر.
+      - حرّكها برفق نحو قدمك، ثم نحو وركك.
 
 - id: short-arc-quad
   name: { en: Knee straightening over a roll, ar: فرد الركبة فوق أسطوانة }
@@ -121,10 +150,10 @@
     ar:
       - استلقِ على ظهرك وضع كاحلك على لفافة متماسكة دون شيء تحت الركبة.
       - أرخِ ساقك ودَع الركبة تنخفض حتى تستقيم.
-      - ابقَ على هذا الوضع وأصابع قدمك متجهة لأعلى.
+      - ابقَ على هذا الوضع وأصابع قدمك متجهة للأعلى.
 
 - id: prone-knee-hang
-  name: { en: Face-down knee hang, ar: تدلية الساق من الاستلقاء على البطن }
+  name: { en: Face-down knee hang, ar: تدلية الساق أثناء الانبطاح }
   position: prone
   equipment: [bed]
   aliases:
@@ -132,7 +161,7 @@
     ar: [تعليق الركبة منبطحًا, فرد الركبة على طرف السرير, تدلية الإجر عن التخت]
   steps:
     en:
-      - Lie on your front with your knees just past the end of a bed.
+      - Lie face down with your knees just past the end of a bed.
       - Relax and let the weight of your lower leg straighten your knee.
       - Keep your hips flat as you rest there.
     ar:
@@ -141,7 +170,7 @@
       - ابقَ على هذا الوضع وحوضك ملامس للسرير.
 
 - id: prone-hamstring-curl
-  name: { en: Face-down knee bend, ar: ثني الركبة من الاستلقاء على البطن }
+  name: { en: Face-down knee bend, ar: ثني الركبة أثناء الانبطاح }
   position: prone
   equipment: [mat]
   aliases:
@@ -149,7 +178,7 @@
     ar: [ثني الركبة منبطحًا, تني الركبة وأنت نايم على بطنك, تقوية العضلة الخلفية, طعج الركبة عالبطن]
   steps:
     en:
-      - Lie on your front with your legs straight.
+      - Lie face down with your legs straight.
       - Bend one knee, bringing your heel toward your buttock.
       - Keep your hips on the mat.
       - Lower slowly.
@@ -173,8 +202,8 @@
       - Hold, then slide it back up, helping with your other foot if needed.
     ar:
       - استلقِ على ظهرك وارفع قدميك على الحائط.
-      - دَع إحدى قدميك تنزلق لأسفل لتنثني الركبة.
-      - اثبت، ثم أعِدها لأعلى مستعينًا بالقدم الأخرى عند الحاجة.
+      - دَع إحدى قدميك تنزلق للأسفل لتنثني الركبة.
+      - اثبت، ثم أعِدها للأعلى مستعينًا بالقدم الأخرى عند الحاجة.
 
 - id: seated-knee-extension
   name: { en: Seated knee extension, ar: فرد الركبة جلوسًا }
@@ -198,7 +227,9 @@
   position: sitting
   equipment: [chair, ankle_weight]
   aliases:
-    en: [Otago front knee strengthening, weighted long arc quads, resisted LAQ, leg extension with cuff weight]
+    en:
+      [Otago front knee strengthening, weighted long arc quads, resisted LAQ,
+       leg extension with cuff weight]
     ar: [بسط الركبة بالوزن, فرد الرجل بكيس الرمل, مد الركبة بالتقالة, فرد الركبة بالأثقال]
   steps:
     en:
@@ -211,7 +242,7 @@
       - أنزل ساقك ببطء.
 
 - id: band-knee-extension
-  name: { en: Knee extension with band, ar: فرد الركبة بالشريط المطاطي }
+  name: { en: Knee extension with band, ar: فرد الركبة بشريط المقاومة }
   position: sitting
   equipment: [chair, resistance_band]
   aliases:
@@ -232,7 +263,9 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en: [seated heel slide, sitting knee flexion, chair knee bend, floor slides]
+    en:
+      [seated heel slide, sitting knee flexion, chair knee bend, floor slides,
+       sitting unsupported knee bend]
     ar: [تني الركبة وأنت قاعد, سحب الرجل تحت الكرسي, طعج الركبة عالكرسي]
   steps:
     en:
@@ -249,7 +282,9 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en: [knee flexion with overpressure, sitting supported knee bend, crossed-ankle knee bend, AAROM seated knee flexion]
+    en:
+      [knee flexion with overpressure, sitting supported knee bend, crossed-ankle knee bend,
+       AAROM seated knee flexion]
     ar: [تني الركبة بالرجل التانية, دفش الإجر بالتانية, ثني الركبة بالرجل السليمة]
   steps:
     en:
@@ -263,12 +298,33 @@
       - أبقِ حوضك ثابتًا على المقعد.
       - اثبت، ثم استرخِ.
 
+- id: step-knee-flexion-stretch
+  name: { en: Knee bend on a step, ar: ثني الركبة على الدرجة }
+  position: standing
+  equipment: [step, wall]
+  aliases:
+    en: [knee flexion stretch on a step, stair lunge stretch, step knee rocks]
+    ar: [تني الركبة على السلمة, طعج الركبة عالدرج, تليين الركبة]
+  steps:
+    en:
+      - Place one foot on a high step, with a hand on a wall or rail.
+      - Lean forward to bend that knee as far as is comfortable.
+      - Keep that heel down and hold.
+      - Ease back slowly.
+    ar:
+      - ضع إحدى قدميك على درجة مرتفعة واستند بيدك إلى حائط أو درابزين.
+      - تقدّم بجسمك لتنثني تلك الركبة بالقدر المريح.
+      - أبقِ الكعب على الدرجة واثبت.
+      - عُد ببطء.
+
 - id: seated-knee-extension-stretch
   name: { en: Knee straightening on a chair, ar: فرد الركبة على كرسي مقابل }
   position: sitting
   equipment: [chair]
   aliases:
-    en: [seated passive knee extension, chair heel prop, two-chair stretch, stool knee extension stretch]
+    en:
+      [seated passive knee extension, chair heel prop, two-chair stretch,
+       stool knee extension stretch]
     ar: [فرد الرجل بين كرسيين, بسط الركبة السلبي جالسًا, مد الإجر على كرسي تاني]
   steps:
     en:
@@ -278,14 +334,16 @@
     ar:
       - اجلس وضع كعبك على كرسي آخر دون شيء تحت الركبة.
       - استرخِ ودَع ركبتك تنخفض حتى تستقيم.
-      - ابقَ على هذا الوضع وأصابع قدمك متجهة لأعلى.
+      - ابقَ على هذا الوضع وأصابع قدمك متجهة للأعلى.
 
 - id: standing-hamstring-curl
   name: { en: Standing knee bend, ar: ثني الركبة وقوفًا }
   position: standing
   equipment: [chair]
   aliases:
-    en: [standing hamstring curl, standing knee flexion, Otago back knee strengthening, heel to bottom, butt kicks]
+    en:
+      [standing hamstring curl, standing knee flexion, Otago back knee strengthening,
+       heel to bottom, butt kicks, heel flicks]
     ar: [تني الركبة لورا وأنت واقف, رفع الكعب لورا, تقوية الخلفية واقفًا]
   steps:
     en:
@@ -300,7 +358,7 @@
       - أنزل قدمك ببطء.
 
 - id: band-hamstring-curl
-  name: { en: Knee bend with band, ar: ثني الركبة بالشريط المطاطي }
+  name: { en: Knee bend with band, ar: ثني الركبة بشريط المقاومة }
   position: sitting
   equipment: [chair, resistance_band]
   aliases:
@@ -317,7 +375,7 @@
       - دَع ركبتك تنفرد ببطء.
 
 - id: band-terminal-knee-extension
-  name: { en: Standing knee press with band, ar: فرد الركبة وقوفًا ضد الشريط }
+  name: { en: Standing knee press with band, ar: فرد الركبة وقوفًا بشريط المقاومة }
   position: standing
   equipment: [resistance_band]
   aliases:
@@ -336,7 +394,7 @@
       - دَعها تنثني ببطء.
 
 - id: band-leg-press
-  name: { en: Leg press with band, ar: دفع الساق ضد الشريط المطاطي }
+  name: { en: Leg press with band, ar: دفع الساق ضد شريط المقاومة }
   position: supine
   equipment: [mat, resistance_band]
   aliases:
@@ -359,7 +417,9 @@
   position: standing
   equipment: [chair]
   aliases:
-    en: [half squat, partial squat, quarter squat, shallow knee bends, Otago knee bends, counter squat]
+    en:
+      [half squat, partial squat, quarter squat, shallow knee bends, Otago knee bends,
+       counter squat, knee bends, sink squat, mini dips]
     ar: [نصف قرفصاء, نص سكوات, ميني سكوات, قرمزة خفيفة]
   steps:
     en:
@@ -371,7 +431,7 @@
       - أمسك بظهر كرسي وقدماك متباعدتان بعرض الحوض.
       - اثنِ ركبتيك قليلًا وأرجِع حوضك إلى الخلف.
       - أبقِ كعبيك على الأرض وركبتيك باتجاه أصابع القدمين.
-      - عُد إلى الوقوف منتصبًا.
+      - عُد إلى الوقوف معتدلًا.
 
 - id: squat
   name: { en: Squat, ar: القرفصاء }
@@ -407,9 +467,9 @@
       - Hold, then slide back up.
     ar:
       - أسند ظهرك إلى الحائط وقدّم قدميك خطوة إلى الأمام.
-      - انزلق لأسفل بثني ركبتيك.
+      - انزلق للأسفل بثني ركبتيك.
       - أبقِ ركبتيك فوق كاحليك.
-      - اثبت، ثم انزلق لأعلى.
+      - اثبت، ثم انزلق للأعلى.
 
 - id: single-leg-squat
   name: { en: Single-leg squat, ar: القرفصاء على ساق واحدة }
@@ -484,7 +544,7 @@
       - عُد إلى الاستقامة.
 
 - id: split-squat
-  name: { en: Split squat, ar: الطعن الثابت }
+  name: { en: Split squat, ar: الاندفاع الثابت }
   position: standing
   equipment: [chair]
   aliases:
@@ -499,16 +559,16 @@
     ar:
       - أمسك بكرسي بجانبك وقدّم إحدى قدميك خطوة طويلة.
       - اثنِ ركبتيك لتنزل عموديًا والكعب الخلفي مرفوع.
-      - أبقِ جذعك منتصبًا.
+      - أبقِ جذعك معتدلًا.
       - ارتفع دون تحريك قدميك.
 
 - id: forward-lunge
-  name: { en: Forward lunge, ar: الطعن الأمامي }
+  name: { en: Forward lunge, ar: الاندفاع الأمامي }
   position: standing
   equipment: []
   aliases:
     en: [lunges, front lunge, step lunge, anterior lunge]
-    ar: [لانجز, الاندفاع للأمام, طعنات, خطوة لقدام مع نزول]
+    ar: [لانجز, الاندفاع للأمام, طعنات, خطوة لقدام مع نزول, الطعن الأمامي]
   steps:
     en:
       - Stand tall with your hands on your hips.
@@ -516,13 +576,13 @@
       - Keep your front knee in line with your toes.
       - Push off the front foot to step back.
     ar:
-      - قف منتصبًا ويداك على خصرك.
+      - قف معتدلًا ويداك على خصرك.
       - اخطُ خطوة طويلة إلى الأمام واثنِ ركبتيك.
       - أبقِ الركبة الأمامية باتجاه أصابع القدم.
       - ادفع بالقدم الأمامية لتعود إلى مكانك.
 
 - id: side-lunge
-  name: { en: Side lunge, ar: الطعن الجانبي }
+  name: { en: Side lunge, ar: الاندفاع الجانبي }
   position: standing
   equipment: []
   aliases:
@@ -535,17 +595,36 @@
       - Reach forward and keep your other leg straight.
       - Push back to standing.
     ar:
-      - قف منتصبًا وقدماك متجاورتان.
+      - قف معتدلًا وقدماك متجاورتان.
       - اخطُ خطوة واسعة إلى الجانب واثنِ تلك الركبة مع إرجاع الحوض.
       - مُدّ ذراعيك أمامك وأبقِ الساق الأخرى مستقيمة.
       - ادفع بقدمك لتعود إلى الوقوف.
+
+- id: single-leg-hop
+  name: { en: Single-leg hop, ar: القفز على ساق واحدة }
+  position: standing
+  equipment: []
+  aliases:
+    en: [hop and stick, forward hop, hop for distance, SL hop, single-leg landing, plyometrics]
+    ar: [الحجل, النط على رجل واحدة, نطة على إجر وحدة]
+  steps:
+    en:
+      - Stand on one leg with clear space ahead, and bend your hip and knee.
+      - Hop forward and land softly on the same foot.
+      - Keep your knee bent and in line with your toes until you are steady.
+    ar:
+      - قف على ساق واحدة وأمامك مساحة خالية، واثنِ وركك وركبتك.
+      - اقفز للأمام واهبط بخفة على القدم نفسها.
+      - أبقِ ركبتك مثنية وباتجاه أصابع القدم حتى تثبت.
 
 - id: ball-hamstring-curl
   name: { en: Leg curl on a ball, ar: سحب الكرة بالكعبين }
   position: supine
   equipment: [mat, exercise_ball]
   aliases:
-    en: [Swiss ball hamstring curl, stability ball leg curl, gym ball knee flexion, physio ball heel roll]
+    en:
+      [Swiss ball hamstring curl, stability ball leg curl, gym ball knee flexion,
+       physio ball heel roll]
     ar: [سحب الكورة بالرجلين, تمرين الخلفية على الطابة, ثني الركبتين على الكرة السويسرية]
   steps:
     en:
@@ -634,15 +713,17 @@
       - اثبت، ثم أنزل قدمك.
 
 - id: prone-quad-stretch
-  name: { en: Face-down thigh stretch, ar: إطالة مقدمة الفخذ على البطن }
+  name: { en: Face-down thigh stretch, ar: إطالة مقدمة الفخذ أثناء الانبطاح }
   position: prone
   equipment: [mat, strap]
   aliases:
-    en: [prone quadriceps stretch with strap, rectus femoris stretch, Ely stretch, assisted prone knee flexion]
+    en:
+      [prone quadriceps stretch with strap, rectus femoris stretch, Ely stretch,
+       assisted prone knee flexion]
     ar: [إطالة الرباعية بالحزام, استرتش الأمامية وأنت نايم على بطنك, إطالة المستقيمة الفخذية]
   steps:
     en:
-      - Lie on your front with a strap around one ankle and its end in your hand.
+      - Lie face down with a strap around one ankle and its end in your hand.
       - Pull the strap to bring your heel toward your buttock.
       - Keep your hips on the mat.
       - Hold, then lower slowly.

@@ -4,14 +4,8 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        posterior pelvic tilt,
-        PPT,
-        back flattening,
-        pelvic rocking,
-        Williams flexion,
-        crook lying pelvic tilt,
-      ]
+      [posterior pelvic tilt, PPT, back flattening, pelvic rocking, Williams flexion,
+       crook lying pelvic tilt]
     ar: [الميل الخلفي للحوض, لزق الضهر في الأرض, ضغط أسفل الظهر, تمارين ويليامز]
   steps:
     en:
@@ -21,7 +15,7 @@
       - Relax slowly.
     ar:
       - استلقِ على ظهرك وركبتاك مثنيتان وقدماك على البساط.
-      - شدّ بطنك واضغط أسفل ظهرك نحو البساط.
+      - شُدّ بطنك واضغط أسفل ظهرك نحو البساط.
       - اثبت دون رفع حوضك.
       - استرخِ ببطء.
 
@@ -30,15 +24,7 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        single knee to chest,
-        SKTC,
-        SKC,
-        knee hug,
-        Williams flexion,
-        lumbar flexion stretch,
-      ]
+    en: [single knee to chest, SKTC, SKC, knee hug, Williams flexion, lumbar flexion stretch]
     ar: [ضم الركبة للصدر, حضن الركبة, شد الرجل على البطن, تمارين ويليامز]
   steps:
     en:
@@ -57,18 +43,8 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        double knee to chest,
-        DKTC,
-        DKC,
-        double knee hug,
-        flexion in lying,
-        FIL,
-        Williams flexion,
-      ]
-    ar:
-      [ضم الركبتين للصدر, حضن الركب, شد الرجلين على البطن, ثني الفقرات القطنية]
+    en: [double knee to chest, DKTC, DKC, double knee hug, flexion in lying, FIL, Williams flexion]
+    ar: [ضم الركبتين للصدر, حضن الركب, شد الرجلين على البطن, ثني الفقرات القطنية]
   steps:
     en:
       - Lie on your back with your knees bent.
@@ -87,22 +63,9 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        lower trunk rotation,
-        LTR,
-        lumbar rotation,
-        lumbar rolls,
-        hip rolls,
-        knees side to side,
-        supine twist,
-      ]
-    ar:
-      [
-        دوران أسفل الجذع,
-        لف الركب يمين وشمال,
-        ميل الركب عالجنب,
-        دوران الفقرات القطنية,
-      ]
+      [lower trunk rotation, LTR, lumbar rotation, lumbar rolls, hip rolls, knees side to side,
+       supine twist]
+    ar: [دوران أسفل الجذع, لف الركب يمين وشمال, ميل الركب عالجنب, دوران الفقرات القطنية]
   steps:
     en:
       - Lie on your back with your knees bent and together and your arms out to the sides.
@@ -111,7 +74,7 @@
     ar:
       - استلقِ على ظهرك وركبتاك مثنيتان ومتلاصقتان وذراعاك إلى الجانبين.
       - أمِل ركبتيك ببطء إلى أحد الجانبين دون رفع كتفيك.
-      - أعدهما إلى المنتصف، ثم أمِلهما إلى الجانب الآخر.
+      - أعِدهما إلى المنتصف، ثم أمِلهما إلى الجانب الآخر.
 
 - id: cat-cow
   name: { en: Cat-cow, ar: تمرين القطة والجمل }
@@ -119,22 +82,9 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        cat camel,
-        cat and cow,
-        cat stretch,
-        angry cat,
-        arch and hollow,
-        quadruped spinal flexion and extension,
-      ]
-    ar:
-      [
-        القطة والبقرة,
-        تقويس وتحديب الظهر,
-        تمرين البسة,
-        تمرين القطوة,
-        تليين الضهر,
-      ]
+      [cat camel, cat and cow, cat stretch, angry cat, arch and hollow,
+       quadruped spinal flexion and extension]
+    ar: [القطة والبقرة, تقويس وتحديب الظهر, تمرين البسة, تمرين القطوة, تليين الضهر]
   steps:
     en:
       - Kneel with your hands under your shoulders and your knees under your hips.
@@ -143,7 +93,7 @@
       - Move slowly between the two positions.
     ar:
       - ارتكز على يديك وركبتيك، واليدان تحت الكتفين والركبتان تحت الوركين.
-      - دع ظهرك ينخفض برفق وانظر للأمام قليلًا.
+      - دَع ظهرك ينخفض برفق وانظر للأمام قليلًا.
       - حدّب ظهرك نحو السقف وأنزل رأسك.
       - تنقّل ببطء بين الوضعين.
 
@@ -153,14 +103,8 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        bottom to heels stretch,
-        kneeling back stretch,
-        prayer stretch for the back,
-        shell stretch,
-        balasana,
-        lat stretch,
-      ]
+      [bottom to heels stretch, kneeling back stretch, prayer stretch for the back, shell stretch,
+       balasana, lat stretch]
     ar: [إطالة السجود, القعدة على الكعبين, استرتش الضهر, تمديد أسفل الظهر]
   steps:
     en:
@@ -172,25 +116,16 @@
       - ارتكز على يديك وركبتيك.
       - ارجع بحوضك نحو كعبيك مع إبقاء يديك ممدودتين أمامك.
       - أنزل صدرك ورأسك واثبت.
-      - عد ببطء إلى وضع البداية.
+      - عُد ببطء إلى وضع البداية.
 
 - id: tail-wag
-  name:
-    {
-      en: Side bend on hands and knees,
-      ar: ثني الجذع جانبًا على اليدين والركبتين,
-    }
+  name: { en: Side bend on hands and knees, ar: ثني الجذع جانبًا على اليدين والركبتين }
   position: quadruped
   equipment: [mat]
   aliases:
     en:
-      [
-        tail wag,
-        wag the tail,
-        quadruped lateral flexion,
-        four point kneeling side flexion,
-        hip to shoulder,
-      ]
+      [tail wag, wag the tail, quadruped lateral flexion, four point kneeling side flexion,
+       hip to shoulder]
     ar: [هز الذيل, ثني جانبي في وضع الحبو, تحريك الوسط يمين وشمال على أربع]
   steps:
     en:
@@ -200,29 +135,15 @@
     ar:
       - ارتكز على يديك وركبتيك وظهرك مستوٍ.
       - اثنِ جذعك إلى الجانب لتقرّب كتفك من وركك.
-      - عد إلى المنتصف، ثم اثنِه إلى الجانب الآخر.
+      - عُد إلى المنتصف، ثم اثنِه إلى الجانب الآخر.
 
 - id: prone-on-elbows
   name: { en: Prop on elbows, ar: الارتكاز على المرفقين }
   position: prone
   equipment: [mat]
   aliases:
-    en:
-      [
-        prone on elbows,
-        POE,
-        sphinx,
-        McKenzie lying in extension,
-        prone prop,
-        half cobra,
-      ]
-    ar:
-      [
-        وضعية أبو الهول,
-        ماكنزي على الكوع,
-        السند على الكوعين,
-        بسط الظهر مع الانبطاح,
-      ]
+    en: [prone on elbows, POE, sphinx, McKenzie lying in extension, prone prop, half cobra]
+    ar: [وضعية أبو الهول, ماكنزي على الكوع, السند على الكوعين, بسط الظهر مع الانبطاح]
   steps:
     en:
       - Lie face down with your forearms on the mat beside your head.
@@ -240,24 +161,8 @@
   position: prone
   equipment: [mat]
   aliases:
-    en:
-      [
-        prone press-up,
-        McKenzie extension,
-        extension in lying,
-        EIL,
-        REIL,
-        cobra,
-        sloppy push-up,
-      ]
-    ar:
-      [
-        تمرين ماكنزي,
-        تمرين الكوبرا,
-        بسط الفقرات القطنية,
-        تمرين الديسك,
-        فرد الضهر على البطن,
-      ]
+    en: [prone press-up, McKenzie extension, extension in lying, EIL, REIL, cobra, sloppy push-up]
+    ar: [تمرين ماكنزي, تمرين الكوبرا, بسط الفقرات القطنية, تمرين الديسك, فرد الضهر على البطن]
   steps:
     en:
       - Lie face down with your hands beside your shoulders.
@@ -271,19 +176,13 @@
       - انزل ببطء.
 
 - id: standing-back-extension
-  name: { en: Standing back bend, ar: إرجاع الظهر للخلف مع الوقوف }
+  name: { en: Standing back bend, ar: إرجاع الظهر للخلف وقوفًا }
   position: standing
   equipment: []
   aliases:
     en:
-      [
-        standing lumbar extension,
-        extension in standing,
-        EIS,
-        REIS,
-        McKenzie standing extension,
-        backward bend,
-      ]
+      [standing lumbar extension, extension in standing, EIS, REIS, McKenzie standing extension,
+       backward bend, Otago back extension]
     ar: [ماكنزي واقف, بسط الظهر وقوفًا, ميل الضهر لورا, تقويس الظهر للخلف]
   steps:
     en:
@@ -293,21 +192,14 @@
     ar:
       - قف وقدماك متباعدتان ويداك خلف حوضك.
       - مِل للخلف ببطء مع إبقاء ركبتيك مستقيمتين.
-      - عد إلى الوقوف المعتدل.
+      - عُد إلى الوقوف المعتدل.
 
 - id: standing-side-bend
-  name: { en: Standing side bend, ar: إمالة الجذع جانبًا مع الوقوف }
+  name: { en: Standing side bend, ar: إمالة الجذع جانبًا وقوفًا }
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        lumbar side flexion,
-        trunk lateral flexion,
-        side bends,
-        hand down the leg,
-        lumbar AROM,
-      ]
+    en: [lumbar side flexion, trunk lateral flexion, side bends, hand down the leg, lumbar AROM]
     ar: [الثني الجانبي للجذع, ميل الوسط عالجنب, تني الضهر للجنب, تمييل الخصر]
   steps:
     en:
@@ -320,19 +212,11 @@
       - اعتدل ببطء.
 
 - id: standing-forward-bend
-  name: { en: Standing forward bend, ar: الانحناء للأمام مع الوقوف }
+  name: { en: Standing forward bend, ar: الانحناء للأمام وقوفًا }
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        flexion in standing,
-        FIS,
-        roll down,
-        toe touch,
-        standing lumbar flexion,
-        lumbar AROM,
-      ]
+    en: [flexion in standing, FIS, roll down, toe touch, standing lumbar flexion, lumbar AROM]
     ar: [ثني الظهر وقوفًا, التوطية لقدام, لمس صوابع الرجل, الدنقة للأمام]
   steps:
     en:
@@ -341,29 +225,18 @@
       - Uncurl slowly until you are standing tall.
     ar:
       - قف وقدماك متباعدتان ويداك على فخذيك.
-      - اخفض ذقنك وأنزل يديك على ساقيك ودع ظهرك ينحني.
+      - اخفض ذقنك وأنزل يديك على ساقيك ودَع ظهرك ينحني.
       - اعتدل ببطء حتى تقف مستقيمًا.
 
 - id: seated-forward-bend
-  name: { en: Seated forward bend, ar: الانحناء للأمام مع الجلوس }
+  name: { en: Seated forward bend, ar: الانحناء للأمام جلوسًا }
   position: sitting
   equipment: [chair]
   aliases:
     en:
-      [
-        seated lumbar flexion,
-        flexion in sitting,
-        chair low back stretch,
-        Williams flexion,
-        stenosis stretch,
-      ]
-    ar:
-      [
-        ثني الظهر على الكرسي,
-        التوطية وانت قاعد,
-        استرتش أسفل الضهر,
-        تمارين ويليامز,
-      ]
+      [seated lumbar flexion, flexion in sitting, chair low back stretch, Williams flexion,
+       stenosis stretch]
+    ar: [ثني الظهر على الكرسي, التوطية وانت قاعد, استرتش أسفل الضهر, تمارين ويليامز]
   steps:
     en:
       - Sit near the front of a chair with your feet flat and your knees apart.
@@ -375,26 +248,14 @@
       - اثبت، ثم اعتدل مستعينًا بيديك.
 
 - id: seated-pelvic-tilt
-  name: { en: Seated pelvic tilt, ar: إمالة الحوض مع الجلوس }
+  name: { en: Seated pelvic tilt, ar: إمالة الحوض جلوسًا }
   position: sitting
   equipment: [chair]
   aliases:
     en:
-      [
-        slouch and correct,
-        slouch overcorrect,
-        anterior and posterior pelvic tilt,
-        seated pelvic rock,
-        seated cat cow,
-        posture correction,
-      ]
-    ar:
-      [
-        تعديل الجلسة,
-        تحريك الحوض على الكرسي,
-        فرد وتني الضهر وانت قاعد,
-        تصحيح القعدة,
-      ]
+      [slouch and correct, slouch overcorrect, anterior and posterior pelvic tilt,
+       seated pelvic rock, seated cat cow, posture correction]
+    ar: [تعديل الجلسة, تحريك الحوض على الكرسي, فرد وتني الضهر وانت قاعد, تصحيح القعدة]
   steps:
     en:
       - Sit near the front of a chair with your hands on your thighs.
@@ -402,29 +263,18 @@
       - Roll it forward and sit tall, with a small hollow in your lower back.
     ar:
       - اجلس قرب حافة الكرسي ويداك على فخذيك.
-      - أمِل حوضك للخلف ودع أسفل ظهرك يتحدّب.
+      - أمِل حوضك للخلف ودَع أسفل ظهرك يتحدّب.
       - أمِله للأمام واعتدل مع تقوّس خفيف في أسفل ظهرك.
 
 - id: seated-side-stretch
-  name: { en: Seated overhead side stretch, ar: إطالة الجنب مع الجلوس }
+  name: { en: Seated overhead side stretch, ar: إطالة الجنب جلوسًا }
   position: sitting
   equipment: [chair]
   aliases:
     en:
-      [
-        quadratus lumborum stretch,
-        QL stretch,
-        seated side bend,
-        lateral trunk stretch,
-        overhead side reach,
-      ]
-    ar:
-      [
-        إطالة العضلة المربعة القطنية,
-        استرتش الجناب,
-        تمديد الخاصرة,
-        ميل للجنب على الكرسي,
-      ]
+      [quadratus lumborum stretch, QL stretch, seated side bend, lateral trunk stretch,
+       overhead side reach]
+    ar: [إطالة العضلة المربعة القطنية, استرتش الجناب, تمديد الخاصرة, ميل للجنب على الكرسي]
   steps:
     en:
       - Sit tall and lift one arm above your head.
@@ -440,21 +290,8 @@
   position: standing
   equipment: [wall]
   aliases:
-    en:
-      [
-        McKenzie side glide,
-        lateral shift correction,
-        SGIS,
-        side gliding in standing,
-        hip shift,
-      ]
-    ar:
-      [
-        تصحيح الميل الجانبي,
-        انزلاق ماكنزي الجانبي,
-        زق الوسط ناحية الحيطة,
-        دف الحوض للجدار,
-      ]
+    en: [McKenzie side glide, lateral shift correction, SGIS, side gliding in standing, hip shift]
+    ar: [تصحيح الميل الجانبي, انزلاق ماكنزي الجانبي, زق الوسط ناحية الحيطة, دف الحوض للجدار]
   steps:
     en:
       - Stand side-on to a wall and lean your upper arm on it, with your elbow bent.
@@ -465,7 +302,7 @@
       - قف والحائط إلى جانبك وأسند عضدك إليه ومرفقك مثني.
       - أبقِ قدميك متقاربتين على بُعد خطوة قصيرة من الحائط.
       - ادفع حوضك برفق نحو الحائط باليد البعيدة.
-      - عد ببطء.
+      - عُد ببطء.
 
 - id: prone-back-lift
   name: { en: Face-down chest lift, ar: رفع الصدر بعضلات الظهر }
@@ -473,21 +310,9 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        active prone back extension,
-        prone trunk extension,
-        dorsal raise,
-        back raise,
-        erector spinae strengthening,
-        Pilates dart,
-      ]
-    ar:
-      [
-        تقوية باسطات الظهر,
-        تمرين القطنية,
-        رفع الصدر وانت نايم على بطنك,
-        تقوية عضلات الضهر,
-      ]
+      [active prone back extension, prone trunk extension, dorsal raise, back raise,
+       erector spinae strengthening, Pilates dart]
+    ar: [تقوية باسطات الظهر, تمرين القطنية, رفع الصدر وانت نايم على بطنك, تقوية عضلات الضهر]
   steps:
     en:
       - Lie face down with your arms by your sides.
@@ -501,26 +326,14 @@
       - انزل ببطء.
 
 - id: prone-arm-and-leg-lift
-  name:
-    { en: Face-down arm and leg lift, ar: رفع الذراع والساق المعاكسة على البطن }
+  name: { en: Face-down arm and leg lift, ar: رفع الذراع والساق المعاكسة أثناء الانبطاح }
   position: prone
   equipment: [mat]
   aliases:
     en:
-      [
-        alternating superman,
-        prone opposite arm and leg raise,
-        swimmers,
-        Pilates swimming,
-        multifidus strengthening,
-      ]
-    ar:
-      [
-        تمرين سوبرمان,
-        تمرين السباحة,
-        رفع إيد ورجل عكس بعض,
-        تقوية الظهر مع الانبطاح,
-      ]
+      [alternating superman, prone opposite arm and leg raise, swimmers, Pilates swimming,
+       multifidus strengthening]
+    ar: [تمرين سوبرمان, تمرين السباحة, رفع إيد ورجل عكس بعض, تقوية الظهر مع الانبطاح]
   steps:
     en:
       - Lie face down with your arms stretched above your head.
@@ -539,13 +352,8 @@
   equipment: []
   aliases:
     en:
-      [
-        waiter's bow,
-        good morning,
-        neutral spine bend,
-        lifting technique,
-        flat back bend,
-      ]
+      [waiter's bow, good morning, neutral spine bend, lifting technique, flat back bend,
+       bodyweight deadlift, RDL]
     ar: [مفصلة الورك, حركة الركوع, التوطية بضهر مفرود, هيب هينج]
   steps:
     en:
@@ -555,28 +363,17 @@
     ar:
       - قف وقدماك متباعدتان وركبتاك مثنيتان قليلًا ويداك على خصرك.
       - ادفع حوضك للخلف ومِل للأمام مع إبقاء ظهرك مستقيمًا.
-      - شدّ عضلات المقعدة لتعود إلى الوقوف.
+      - شُدّ عضلات الأرداف لتعود إلى الوقوف.
 
 - id: seated-sciatic-nerve-glide
-  name: { en: Seated sciatic nerve glide, ar: انزلاق العصب الوركي مع الجلوس }
+  name: { en: Seated sciatic nerve glide, ar: انزلاق العصب الوركي جلوسًا }
   position: sitting
   equipment: [chair]
   aliases:
     en:
-      [
-        sciatic nerve flossing,
-        slump slider,
-        seated nerve floss,
-        sciatica exercise,
-        neural mobilisation,
-      ]
-    ar:
-      [
-        تمرين عرق النسا,
-        تحريك العصب الوركي,
-        تزليق عصب الرجل على الكرسي,
-        السياتيكا,
-      ]
+      [sciatic nerve flossing, slump slider, seated nerve floss, sciatica exercise,
+       neural mobilisation]
+    ar: [تمرين عرق النسا, تحريك العصب الوركي, تزليق عصب الرجل على الكرسي, السياتيكا]
   steps:
     en:
       - Sit with your hands on your thighs and your chin lowered.
@@ -590,24 +387,14 @@
       - اجعل الحركة سلسة.
 
 - id: lying-sciatic-nerve-glide
-  name: { en: Lying sciatic nerve glide, ar: انزلاق العصب الوركي مع الاستلقاء }
+  name: { en: Lying sciatic nerve glide, ar: انزلاق العصب الوركي أثناء الاستلقاء }
   position: supine
   equipment: [mat]
   aliases:
     en:
-      [
-        supine sciatic nerve flossing,
-        sciatic slider,
-        supine nerve floss,
-        sciatica exercise,
-        neural mobilization,
-      ]
-    ar:
-      [
-        تمرين عرق النسا وانت نايم,
-        تحريك العصب الوركي على الظهر,
-        تزليق عصب الرجل وأنت منسدح,
-      ]
+      [supine sciatic nerve flossing, sciatic slider, supine nerve floss, sciatica exercise,
+       neural mobilization]
+    ar: [تمرين عرق النسا وانت نايم, تحريك العصب الوركي على الظهر, تزليق عصب الرجل وأنت منسدح]
   steps:
     en:
       - Lie on your back and hold behind one thigh with both hands.
@@ -621,18 +408,13 @@
       - اثنِ ركبتك من جديد.
 
 - id: standing-trunk-rotation
-  name: { en: Standing trunk turn, ar: تدوير الجذع مع الوقوف }
+  name: { en: Standing trunk turn, ar: تدوير الجذع وقوفًا }
   position: standing
   equipment: []
   aliases:
     en:
-      [
-        standing trunk rotation,
-        standing lumbar rotation,
-        waist twist,
-        Otago trunk movements,
-        torso twist,
-      ]
+      [standing trunk rotation, standing lumbar rotation, waist twist, Otago trunk movements,
+       torso twist, trunk movements]
     ar: [لف الوسط وانت واقف, برم الخصر, دوران الظهر وقوفًا, تويست]
   steps:
     en:
@@ -641,5 +423,5 @@
       - Return to the middle, then turn the other way.
     ar:
       - قف وقدماك متباعدتان ويداك على خصرك.
-      - أدر جذعك ببطء إلى أحد الجانبين مع إبقاء حوضك للأمام.
-      - عد إلى المنتصف، ثم استدر إلى الجانب الآخر.
+      - أدِر جذعك ببطء إلى أحد الجانبين مع إبقاء حوضك للأمام.
+      - عُد إلى المنتصف، ثم استدر إلى الجانب الآخر.

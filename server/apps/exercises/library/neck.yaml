@@ -4,55 +4,28 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        cervical retraction,
-        neck retraction,
-        McKenzie neck retraction,
-        double chin,
-        head retraction,
-        dorsal glide,
-      ]
-    ar:
-      [
-        إرجاع الذقن,
-        دخل الدقن لجوه,
-        رجع راسك لورا,
-        سحب الرقبة للخلف,
-        ماكنزي للرقبة,
-      ]
+      [cervical retraction, neck retraction, McKenzie neck retraction, double chin, head retraction,
+       dorsal glide, Otago neck movements]
+    ar: [إرجاع الذقن, دخل الدقن لجوه, رجع راسك لورا, سحب الرقبة للخلف, ماكنزي للرقبة]
   steps:
     en:
       - Sit tall and look straight ahead.
       - Glide your head straight back, as if making a double chin.
       - Keep your eyes level and hold.
-      - Relax to the start.
+      - Relax and return to the start.
     ar:
       - اجلس معتدلًا وانظر أمامك.
       - اسحب رأسك للخلف في خط مستقيم مع إدخال ذقنك.
       - أبقِ نظرك للأمام واثبت.
-      - استرخِ وعد إلى وضع البداية.
+      - استرخِ وعُد إلى وضع البداية.
 
 - id: lying-chin-nod
-  name: { en: Lying chin nod, ar: إيماءة الذقن مع الاستلقاء }
+  name: { en: Lying chin nod, ar: إيماءة الذقن أثناء الاستلقاء }
   position: supine
   equipment: [mat, towel]
   aliases:
-    en:
-      [
-        supine chin tuck,
-        deep neck flexor activation,
-        DNF,
-        craniocervical flexion,
-        CCF,
-        head nod,
-      ]
-    ar:
-      [
-        تقوية عضلات الرقبة العميقة,
-        ضم الدقن وانت نايم,
-        سحب الذقن وأنت منسدح,
-        ثني أعلى العنق,
-      ]
+    en: [supine chin tuck, deep neck flexor activation, DNF, craniocervical flexion, CCF, head nod]
+    ar: [تقوية عضلات الرقبة العميقة, ضم الدقن وانت نايم, سحب الذقن وأنت منسدح, ثني أعلى العنق]
   steps:
     en:
       - Lie on your back with your knees bent and a folded towel under your head.
@@ -71,13 +44,8 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        cervical rotation,
-        neck rotation,
-        head turns,
-        look over your shoulder,
-        neck AROM,
-      ]
+      [cervical rotation, neck rotation, head turns, look over your shoulder, neck AROM,
+       Otago head movements]
     ar: [دوران العنق, لف الرقبة, لف الراس يمين وشمال, برم الرقبة, الالتفات]
   steps:
     en:
@@ -87,23 +55,16 @@
       - Return to the middle.
     ar:
       - اجلس معتدلًا وكتفاك مسترخيتان.
-      - أدر رأسك ببطء لتنظر من فوق كتفك.
+      - أدِر رأسك ببطء لتنظر من فوق كتفك.
       - أبقِ ذقنك مستويًا وجسمك ثابتًا.
-      - عد إلى المنتصف.
+      - عُد إلى المنتصف.
 
 - id: neck-side-bend
   name: { en: Neck side bend, ar: إمالة الرقبة إلى الجانب }
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        cervical lateral flexion,
-        cervical side flexion,
-        ear to shoulder,
-        head tilt,
-        neck tilt,
-      ]
+    en: [cervical lateral flexion, cervical side flexion, ear to shoulder, head tilt, neck tilt]
     ar: [الثني الجانبي للعنق, ميل الراس عالجنب, الودن للكتف, تمييل الرقبة]
   steps:
     en:
@@ -115,21 +76,14 @@
       - قف معتدلًا وانظر أمامك.
       - أمِل رأسك لتقرّب أذنك من كتفك.
       - أبقِ كتفيك منخفضتين ووجهك للأمام.
-      - عد ببطء إلى المنتصف.
+      - عُد ببطء إلى المنتصف.
 
 - id: neck-flexion
   name: { en: Neck forward bend, ar: ثني الرقبة للأمام }
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        cervical flexion,
-        neck flexion,
-        chin to chest,
-        look down,
-        head tilt forward,
-      ]
+    en: [cervical flexion, neck flexion, chin to chest, look down, head tilt forward]
     ar: [ثني العنق, الدقن للصدر, نزل راسك لتحت, توطية الراس, تدنيق الراس]
   steps:
     en:
@@ -142,18 +96,11 @@
       - ارفع رأسك حتى تنظر أمامك من جديد.
 
 - id: neck-extension
-  name: { en: Neck backward bend, ar: إرجاع الرقبة للخلف }
+  name: { en: Neck backward bend, ar: إمالة الرأس للخلف }
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        cervical extension,
-        neck extension,
-        look up,
-        head tilt back,
-        retraction with extension,
-      ]
+    en: [cervical extension, neck extension, look up, head tilt back, retraction with extension]
     ar: [بسط العنق, مد الرقبة, بص للسقف, رفع الراس لفوق, طالع فوق]
   steps:
     en:
@@ -163,27 +110,15 @@
     ar:
       - اجلس معتدلًا واسحب ذقنك للداخل قليلًا.
       - ارفع ذقنك ببطء وانظر نحو السقف.
-      - أعد رأسك إلى وضع البداية مع إبقاء ظهرك ثابتًا.
+      - أعِد رأسك إلى وضع البداية مع إبقاء ظهرك ثابتًا.
 
 - id: lying-neck-rotation
-  name: { en: Lying neck turn, ar: تدوير الرقبة مع الاستلقاء }
+  name: { en: Lying neck turn, ar: تدوير الرقبة أثناء الاستلقاء }
   position: supine
   equipment: [mat, pillow]
   aliases:
-    en:
-      [
-        supine cervical rotation,
-        head rolls in lying,
-        neck rotation in bed,
-        supported head turn,
-      ]
-    ar:
-      [
-        لف الرقبة وانت نايم,
-        لف الراس على المخدة,
-        دوران العنق وأنت منسدح,
-        برم الراس,
-      ]
+    en: [supine cervical rotation, head rolls in lying, neck rotation in bed, supported head turn]
+    ar: [لف الرقبة وانت نايم, لف الراس على المخدة, دوران العنق وأنت منسدح, برم الراس]
   steps:
     en:
       - Lie on your back with your head on a low pillow.
@@ -191,8 +126,8 @@
       - Roll it back to the middle.
     ar:
       - استلقِ على ظهرك ورأسك على وسادة منخفضة.
-      - أدر رأسك ببطء إلى الجانب دون رفعه عن الوسادة.
-      - أعده إلى المنتصف.
+      - أدِر رأسك ببطء إلى الجانب دون رفعه عن الوسادة.
+      - أعِده إلى المنتصف.
 
 - id: upper-trapezius-stretch
   name: { en: Upper trapezius stretch, ar: إطالة أعلى العضلة شبه المنحرفة }
@@ -200,15 +135,9 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        upper trap stretch,
-        UT stretch,
-        UFT stretch,
-        side neck stretch,
-        lateral flexion with overpressure,
-      ]
-    ar:
-      [إطالة جانب الرقبة, استرتش الترابيس, تمديد الرقبة عالجنب, شد الرقبة للجنب]
+      [upper trap stretch, UT stretch, UFT stretch, side neck stretch,
+       lateral flexion with overpressure]
+    ar: [إطالة جانب الرقبة, استرتش الترابيس, تمديد الرقبة عالجنب, شد الرقبة للجنب]
   steps:
     en:
       - Sit tall and hold the side of the seat with one hand.
@@ -219,7 +148,7 @@
       - اجلس معتدلًا وأمسك جانب المقعد بإحدى يديك.
       - أمِل رأسك بعيدًا عن تلك اليد.
       - ضع يدك الأخرى على رأسك وزد الميل قليلًا برفق.
-      - اثبت، ثم عد ببطء.
+      - اثبت، ثم عُد ببطء.
 
 - id: levator-scapulae-stretch
   name: { en: Levator scapulae stretch, ar: إطالة العضلة الرافعة للوح الكتف }
@@ -227,13 +156,8 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        lev scap stretch,
-        nose to armpit,
-        diagonal neck stretch,
-        look into your pocket,
-        back of neck stretch,
-      ]
+      [lev scap stretch, nose to armpit, diagonal neck stretch, look into your pocket,
+       back of neck stretch]
     ar: [إطالة رافعة الكتف, النظر إلى الإبط, بص ناحية الباط, استرتش خلف الرقبة]
   steps:
     en:
@@ -243,9 +167,9 @@
       - Hold, then return slowly.
     ar:
       - اجلس معتدلًا وأمسك جانب المقعد بإحدى يديك.
-      - أدر رأسك بعيدًا عن تلك اليد وانظر للأسفل نحو إبطك.
+      - أدِر رأسك بعيدًا عن تلك اليد وانظر للأسفل نحو إبطك.
       - ضع يدك الأخرى خلف رأسك واسحبه للأسفل برفق.
-      - اثبت، ثم عد ببطء.
+      - اثبت، ثم عُد ببطء.
 
 - id: scalene-stretch
   name: { en: Front of neck stretch, ar: إطالة مقدمة الرقبة }
@@ -253,20 +177,9 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        scalene stretch,
-        SCM stretch,
-        sternocleidomastoid stretch,
-        anterior neck stretch,
-        thoracic outlet stretch,
-      ]
-    ar:
-      [
-        إطالة العضلات الأخمعية,
-        إطالة القصية الترقوية الخشائية,
-        استرتش الرقبة من قدام,
-        تمديد العنق,
-      ]
+      [scalene stretch, SCM stretch, sternocleidomastoid stretch, anterior neck stretch,
+       thoracic outlet stretch]
+    ar: [إطالة العضلات الأخمعية, إطالة القصية الترقوية الخشائية, استرتش الرقبة من قدام, تمديد العنق]
   steps:
     en:
       - Sit tall and rest one hand just below the opposite collarbone.
@@ -274,31 +187,20 @@
       - Lift your chin slightly and hold.
       - Return slowly to the middle.
     ar:
-      - اجلس معتدلًا وضع يدك تحت الترقوة المقابلة مباشرة.
+      - اجلس معتدلًا وضع يدك تحت عظمة الترقوة المقابلة مباشرة.
       - أمِل رأسك بعيدًا عن تلك الترقوة.
       - ارفع ذقنك قليلًا واثبت.
-      - عد ببطء إلى المنتصف.
+      - عُد ببطء إلى المنتصف.
 
 - id: isometric-neck-flexion
   name: { en: Forehead press into hand, ar: ضغط الجبهة على اليد }
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        isometric neck flexion,
-        static neck flexion,
-        cervical isometrics,
-        resisted neck flexion,
-      ]
+    en: [isometric neck flexion, static neck flexion, cervical isometrics, resisted neck flexion]
     ar:
-      [
-        ثني الرقبة الثابت,
-        تمارين الرقبة متساوية القياس,
-        أيزومترك الرقبة للأمام,
-        زق القورة على الإيد,
-        دف الجبين,
-      ]
+      [ثني الرقبة الثابت, تمارين الرقبة متساوية القياس, أيزومترك الرقبة للأمام, زق القورة على الإيد,
+       دف الجبين]
   steps:
     en:
       - Sit tall and place your palm on your forehead.
@@ -315,19 +217,9 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        isometric neck extension,
-        static neck extension,
-        cervical isometrics,
-        resisted neck retraction,
-      ]
-    ar:
-      [
-        بسط الرقبة الثابت,
-        أيزومترك الرقبة للخلف,
-        زق الراس لورا,
-        تقوية خلف الرقبة,
-      ]
+      [isometric neck extension, static neck extension, cervical isometrics,
+       resisted neck retraction]
+    ar: [بسط الرقبة الثابت, أيزومترك الرقبة للخلف, زق الراس لورا, تقوية خلف الرقبة]
   steps:
     en:
       - Sit tall and place your hands behind your head.
@@ -344,19 +236,9 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        isometric neck side bend,
-        isometric lateral flexion,
-        static neck side flexion,
-        cervical isometrics,
-      ]
-    ar:
-      [
-        الثني الجانبي الثابت للرقبة,
-        أيزومترك الرقبة للجنب,
-        زق الراس عالجنب,
-        تقوية جانب الرقبة,
-      ]
+      [isometric neck side bend, isometric lateral flexion, static neck side flexion,
+       cervical isometrics]
+    ar: [الثني الجانبي الثابت للرقبة, أيزومترك الرقبة للجنب, زق الراس عالجنب, تقوية جانب الرقبة]
   steps:
     en:
       - Sit tall and place your palm on the side of your head, above your ear.
@@ -372,20 +254,8 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        isometric neck rotation,
-        static neck rotation,
-        cervical isometrics,
-        resisted neck turn,
-      ]
-    ar:
-      [
-        دوران الرقبة الثابت,
-        أيزومترك لف الرقبة,
-        لف الراس ضد الإيد,
-        مقاومة برم الرقبة,
-      ]
+    en: [isometric neck rotation, static neck rotation, cervical isometrics, resisted neck turn]
+    ar: [دوران الرقبة الثابت, أيزومترك لف الرقبة, لف الراس ضد الإيد, مقاومة برم الرقبة]
   steps:
     en:
       - Sit tall and place your palm against your temple and cheek.
@@ -402,20 +272,9 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        deep neck flexor endurance,
-        DNF head lift,
-        supine neck curl,
-        neck flexor strengthening,
-        Shaker exercise,
-      ]
-    ar:
-      [
-        تقوية قابضات الرقبة,
-        رفع الراس وانت نايم,
-        رفع الراس عن الأرض,
-        تحمل عضلات العنق,
-      ]
+      [deep neck flexor endurance, DNF head lift, supine neck curl, neck flexor strengthening,
+       Shaker exercise]
+    ar: [تقوية قابضات الرقبة, رفع الراس وانت نايم, رفع الراس عن الأرض, تحمل عضلات العنق]
   steps:
     en:
       - Lie on your back with your knees bent.
@@ -424,7 +283,7 @@
       - Lower your head slowly, then relax your chin.
     ar:
       - استلقِ على ظهرك وركبتاك مثنيتان.
-      - ضمّ ذقنك نحو حلقك.
+      - ضُمّ ذقنك نحو حلقك.
       - ارفع رأسك قليلًا عن البساط مع إبقاء الذقن مضمومًا.
       - أنزل رأسك ببطء، ثم أرخِ ذقنك.
 
@@ -434,19 +293,9 @@
   equipment: [mat]
   aliases:
     en:
-      [
-        quadruped cervical retraction,
-        four point kneeling neck retraction,
-        neck extensor strengthening,
-        all fours head lift,
-      ]
-    ar:
-      [
-        تقوية باسطات الرقبة,
-        سحب الرقبة في وضع الحبو,
-        رفع الراس على أربع,
-        إرجاع الدقن ضد الجاذبية,
-      ]
+      [quadruped cervical retraction, four point kneeling neck retraction,
+       neck extensor strengthening, all fours head lift]
+    ar: [تقوية باسطات الرقبة, سحب الرقبة في وضع الحبو, رفع الراس على أربع, إرجاع الدقن ضد الجاذبية]
   steps:
     en:
       - Kneel on your hands and knees and let your head sink a little.
@@ -454,8 +303,8 @@
       - Keep looking at the floor and hold.
       - Lower your head slowly.
     ar:
-      - ارتكز على يديك وركبتيك ودع رأسك ينخفض قليلًا.
-      - ضمّ ذقنك وارفع مؤخرة رأسك حتى تصبح على استقامة ظهرك.
+      - ارتكز على يديك وركبتيك ودَع رأسك ينخفض قليلًا.
+      - ضُمّ ذقنك وارفع رأسك حتى يصبح على استقامة ظهرك.
       - أبقِ نظرك نحو الأرض واثبت.
       - أنزل رأسك ببطء.
 
@@ -465,23 +314,11 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        VOR x1 horizontal,
-        gaze stabilization,
-        gaze stabilisation,
-        vestibular adaptation,
-        no-no exercise,
-        Cawthorne-Cooksey,
-        VRT,
-      ]
+      [VOR x1 horizontal, gaze stabilization, gaze stabilisation, vestibular adaptation,
+       no-no exercise, Cawthorne-Cooksey, VRT, head shaking with eyes fixed]
     ar:
-      [
-        المنعكس الدهليزي العيني الأفقي,
-        تأهيل دهليزي,
-        تمارين الدوخة,
-        تمارين الدوار,
-        ثبت عينك ولف راسك,
-      ]
+      [المنعكس الدهليزي العيني الأفقي, تأهيل دهليزي, تمارين الدوخة, تمارين الدوار,
+       ثبت عينك ولف راسك]
   steps:
     en:
       - Sit and hold your thumb up at eye level, an arm's length away.
@@ -490,7 +327,7 @@
     ar:
       - اجلس وارفع إبهامك بمستوى عينيك على بُعد ذراع.
       - ثبّت نظرك على إبهامك.
-      - أدر رأسك من جانب إلى آخر مع إبقاء الإبهام ثابتًا وواضحًا.
+      - أدِر رأسك من جانب إلى آخر مع إبقاء الإبهام ثابتًا وواضحًا.
 
 - id: gaze-stabilization-vertical
   name: { en: Steady gaze with head nods, ar: تثبيت النظر مع رفع الرأس وخفضه }
@@ -498,23 +335,11 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        VOR x1 vertical,
-        gaze stabilization,
-        gaze stabilisation,
-        vestibular adaptation,
-        yes-yes exercise,
-        Cawthorne-Cooksey,
-        VRT,
-      ]
+      [VOR x1 vertical, gaze stabilization, gaze stabilisation, vestibular adaptation,
+       yes-yes exercise, Cawthorne-Cooksey, VRT]
     ar:
-      [
-        المنعكس الدهليزي العيني العمودي,
-        تأهيل دهليزي,
-        تمارين الدوخة,
-        تمارين الأذن الداخلية,
-        ثبت عينك وهز راسك,
-      ]
+      [المنعكس الدهليزي العيني العمودي, تأهيل دهليزي, تمارين الدوخة, تمارين الأذن الداخلية,
+       ثبت عينك وهز راسك]
   steps:
     en:
       - Sit and hold your thumb up at eye level, an arm's length away.
@@ -525,28 +350,32 @@
       - ثبّت نظرك على إبهامك.
       - حرّك رأسك للأعلى وللأسفل مع إبقاء الإبهام ثابتًا وواضحًا.
 
+- id: gaze-stabilization-moving-target
+  name: { en: Steady gaze with moving target, ar: تثبيت النظر على هدف متحرك }
+  position: sitting
+  equipment: [chair]
+  aliases:
+    en: [VOR x2, times two viewing, gaze stabilization, vestibular adaptation, VRT]
+    ar: [المنعكس الدهليزي العيني المتقدم, تأهيل دهليزي, الراس عكس الإيد]
+  steps:
+    en:
+      - Sit and hold your thumb up at eye level, an arm's length away.
+      - Move your thumb to one side as you turn your head to the other.
+      - Keep moving them in opposite directions, with your eyes fixed on your thumb.
+    ar:
+      - اجلس وارفع إبهامك بمستوى عينيك على بُعد ذراع.
+      - حرّك إبهامك إلى جانب وأدِر رأسك إلى الجانب الآخر.
+      - واصل تحريكهما في اتجاهين متعاكسين ونظرك ثابت على إبهامك.
+
 - id: smooth-pursuit
   name: { en: Eye tracking, ar: تتبع الهدف بالعينين }
   position: sitting
   equipment: [chair]
   aliases:
     en:
-      [
-        smooth pursuit,
-        visual tracking,
-        follow your thumb,
-        oculomotor exercise,
-        vestibular eye movements,
-        Cawthorne-Cooksey,
-      ]
-    ar:
-      [
-        التتبع البصري,
-        ملاحقة الإصبع بالعين,
-        تمارين العين للدوخة,
-        تابع صباعك بعينك,
-        تأهيل دهليزي,
-      ]
+      [smooth pursuit, visual tracking, follow your thumb, oculomotor exercise,
+       vestibular eye movements, Cawthorne-Cooksey]
+    ar: [التتبع البصري, ملاحقة الإصبع بالعين, تمارين العين للدوخة, تابع صباعك بعينك, تأهيل دهليزي]
   steps:
     en:
       - Sit and hold your thumb up at eye level.
@@ -563,22 +392,10 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        saccades,
-        saccadic eye movements,
-        gaze shifting,
-        two target exercise,
-        oculomotor exercise,
-        vestibular substitution,
-      ]
+      [saccades, saccadic eye movements, gaze shifting, two target exercise, oculomotor exercise,
+       vestibular substitution]
     ar:
-      [
-        حركات العين الرمشية,
-        قفزات العين,
-        تحريك العين يمين ويسار,
-        تمارين العين للدوار,
-        تأهيل دهليزي,
-      ]
+      [حركات العين الرمشية, قفزات العين, تحريك العين يمين ويسار, تمارين العين للدوار, تأهيل دهليزي]
   steps:
     en:
       - Sit and hold both thumbs up at eye level, shoulder-width apart.
@@ -595,21 +412,9 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        VOR cancellation,
-        VOR suppression,
-        VORc,
-        visual motion habituation,
-        eye head coordination,
-        vestibular exercise,
-      ]
-    ar:
-      [
-        إلغاء المنعكس الدهليزي العيني,
-        تناسق العين والرأس,
-        تمارين التعود للدوخة,
-        لف راسك مع إيدك,
-      ]
+      [VOR cancellation, VOR suppression, VORc, visual motion habituation, eye head coordination,
+       vestibular exercise]
+    ar: [إلغاء المنعكس الدهليزي العيني, تناسق العين والرأس, تمارين التعود للدوخة, لف راسك مع إيدك]
   steps:
     en:
       - Sit and hold your thumb up at eye level, an arm's length away.
@@ -617,7 +422,7 @@
       - Keep your eyes on your thumb as you turn to the other side.
     ar:
       - اجلس وارفع إبهامك بمستوى عينيك على بُعد ذراع.
-      - أدر ذراعك ورأسك وجذعك معًا إلى أحد الجانبين.
+      - أدِر ذراعك ورأسك وجذعك معًا إلى أحد الجانبين.
       - أبقِ نظرك على إبهامك وأنت تستدير إلى الجانب الآخر.
 
 - id: eye-convergence
@@ -626,22 +431,9 @@
   equipment: [chair]
   aliases:
     en:
-      [
-        convergence,
-        pencil push-ups,
-        near point focus,
-        vergence exercise,
-        Cawthorne-Cooksey,
-        vestibular eye focusing,
-      ]
-    ar:
-      [
-        تقارب العينين,
-        تمرين القلم للعين,
-        قرب صباعك من مناخيرك,
-        قرب إصبعك من خشمك,
-        تأهيل دهليزي,
-      ]
+      [convergence, pencil push-ups, near point focus, vergence exercise, Cawthorne-Cooksey,
+       vestibular eye focusing]
+    ar: [تقارب العينين, تمرين القلم للعين, قرب صباعك من مناخيرك, قرب إصبعك من خشمك, تأهيل دهليزي]
   steps:
     en:
       - Sit and hold your thumb up at eye level, an arm's length away.

@@ -4,20 +4,13 @@
   equipment: [mat, pillow]
   aliases:
     en:
-      [
-        Kegels,
-        Kegel exercise in lying,
-        PFMT,
-        PFME,
-        pelvic floor muscle training,
-        slow squeeze,
-        long hold,
-      ]
+      [Kegels, Kegel exercise in lying, PFMT, PFME, pelvic floor muscle training, slow squeeze,
+       long hold]
     ar: [تمارين كيجل, كيغل, تمرين الحبس وأنت نايم, قبض عضلات الحوض]
   steps:
     en:
       - Lie on your back with your knees bent and a little apart.
-      - Squeeze and lift inside, as if holding in wind and urine.
+      - Squeeze and lift inside, as if holding in gas and urine.
       - Keep breathing, with your buttocks and thighs relaxed.
       - Hold, then let go fully.
     ar:
@@ -31,22 +24,16 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        seated Kegels,
-        sitting pelvic floor lift,
-        PFMT in sitting,
-        elevator exercise,
-      ]
+    en: [seated Kegels, sitting pelvic floor lift, PFMT in sitting, elevator exercise]
     ar: [كيجل على الكرسي, كيغل جالسًا, تمرين الحبس وأنت قاعد, تمرين المصعد]
   steps:
     en:
       - Sit tall with your feet flat and your knees apart.
-      - Squeeze as if holding in wind and urine, lifting inside away from the seat.
+      - Squeeze as if holding in gas and urine, lifting inside away from the seat.
       - Keep breathing, with your buttocks relaxed.
       - Hold, then let go fully.
     ar:
-      - اجلس منتصبًا وقدماك على الأرض وركبتاك متباعدتان.
+      - اجلس معتدلًا وقدماك على الأرض وركبتاك متباعدتان.
       - شُدّ العضلات الداخلية كأنك تحبس الغازات والبول، وارفعها بعيدًا عن المقعد.
       - واصل التنفس وأبقِ الأرداف مسترخية.
       - اثبت، ثم أرخِ العضلات تمامًا.
@@ -61,11 +48,11 @@
   steps:
     en:
       - Stand tall with your feet hip-width apart.
-      - Squeeze and lift inside, as if holding in wind and urine.
+      - Squeeze and lift inside, as if holding in gas and urine.
       - Keep breathing, with your buttocks relaxed.
       - Hold, then let go fully.
     ar:
-      - قف منتصبًا وقدماك متباعدتان بعرض الحوض.
+      - قف معتدلًا وقدماك متباعدتان بعرض الحوض.
       - شُدّ العضلات الداخلية وارفعها كأنك تحبس الغازات والبول.
       - واصل التنفس وأبقِ الأرداف مسترخية.
       - اثبت، ثم أرخِ العضلات تمامًا.
@@ -75,19 +62,13 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        quick flicks,
-        fast Kegels,
-        short squeezes,
-        fast-twitch pelvic floor contractions,
-      ]
+    en: [quick flicks, fast Kegels, short squeezes, fast-twitch pelvic floor contractions]
     ar: [كيجل السريع, انقباضات الحوض السريعة, شد وارخي بسرعة]
   steps:
     en:
       - Sit leaning forward with your knees apart and your hands on your thighs.
       - Squeeze and lift inside quickly and firmly, as if stopping urine.
-      - Let go straight away.
+      - Let go right away.
       - Relax fully before the next squeeze.
     ar:
       - اجلس مائلًا إلى الأمام وركبتاك متباعدتان ويداك على فخذيك.
@@ -100,14 +81,7 @@
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        the Knack,
-        Knack manoeuvre,
-        Knack maneuver,
-        pelvic floor bracing,
-        functional Kegel,
-      ]
+    en: [the Knack, Knack manoeuvre, Knack maneuver, pelvic floor bracing, functional Kegel]
     ar: [كيجل مع الكحة, الحبس قبل العطسة, الشد قبل السعلة, تقنية ناك]
   steps:
     en:
@@ -116,7 +90,7 @@
       - Keep the squeeze as you cover your mouth and give a small cough.
       - Let go fully.
     ar:
-      - قف منتصبًا وضع إحدى يديك على أسفل بطنك.
+      - قف معتدلًا وضع إحدى يديك على أسفل بطنك.
       - شُدّ العضلات الداخلية وارفعها كأنك تحبس البول.
       - حافظ على الشدّ وغطِّ فمك واسعل سعلة خفيفة.
       - أرخِ العضلات تمامًا.
@@ -127,13 +101,7 @@
   equipment: [mat, pillow]
   aliases:
     en:
-      [
-        reverse Kegel,
-        pelvic floor drop,
-        pelvic floor relaxation,
-        down-training,
-        reclined butterfly,
-      ]
+      [reverse Kegel, pelvic floor drop, pelvic floor relaxation, down-training, reclined butterfly]
     ar: [كيجل العكسي, ترخية عضلات الحوض, الفراشة وأنت نايم]
   steps:
     en:
@@ -152,13 +120,7 @@
   position: supine
   equipment: [mat]
   aliases:
-    en:
-      [
-        modified happy baby pose,
-        pelvic floor stretch,
-        wide knees to chest,
-        ananda balasana,
-      ]
+    en: [modified happy baby pose, pelvic floor stretch, wide knees to chest, ananda balasana]
     ar: [وضعية البيبي, هابي بيبي, إطالة قاع الحوض, فتح الركب ناحية الصدر]
   steps:
     en:

@@ -3,23 +3,8 @@
   position: standing
   equipment: [table]
   aliases:
-    en:
-      [
-        Codman,
-        Codman's exercise,
-        pendular exercise,
-        pendulum circles,
-        arm swings,
-        arm dangle,
-      ]
-    ar:
-      [
-        تمرين كودمان,
-        مرجحة الدراع,
-        أرجحة الذراع,
-        رقاص الساعة,
-        دوائر الكتف المتدلي,
-      ]
+    en: [Codman, Codman's exercise, pendular exercise, pendulum circles, arm swings, arm dangle]
+    ar: [تمرين كودمان, مرجحة الدراع, أرجحة الذراع, رقاص الساعة, دوائر الكتف المتدلي]
   steps:
     en:
       - Lean forward and rest one hand on a table.
@@ -28,31 +13,20 @@
       - Let it circle the other way.
     ar:
       - انحنِ للأمام وأسند إحدى يديك إلى طاولة.
-      - دع ذراعك الأخرى تتدلى مسترخية.
+      - دَع ذراعك الأخرى تتدلى مسترخية.
       - حرّك جسمك برفق لتتأرجح الذراع في دوائر صغيرة.
-      - دعها تدور في الاتجاه المعاكس.
+      - دَعها تدور في الاتجاه المعاكس.
 
 - id: table-slide-forward
-  name: { en: Forward table slide, ar: زلق اليد على الطاولة للأمام }
+  name: { en: Forward table slide, ar: تمرير اليد على الطاولة للأمام }
   position: sitting
   equipment: [chair, table, towel]
   aliases:
     en:
-      [
-        shoulder flexion table slide,
-        towel slide,
-        table top flexion,
-        passive shoulder flexion,
-        table dusting,
-        AAROM,
-      ]
+      [shoulder flexion table slide, towel slide, table top flexion, passive shoulder flexion,
+       table dusting, AAROM, table polishing, table wipes]
     ar:
-      [
-        زحلقة الإيد على الترابيزة,
-        مسح الطاولة لقدام,
-        سحب الفوطة على الطاولة,
-        ثني الكتف على الطاولة,
-      ]
+      [زحلقة الإيد على الترابيزة, مسح الطاولة لقدام, سحب الفوطة على الطاولة, ثني الكتف على الطاولة]
   steps:
     en:
       - Sit at a table with your hand resting on a towel.
@@ -61,27 +35,17 @@
     ar:
       - اجلس إلى طاولة وضع يدك على منشفة.
       - ادفع المنشفة للأمام ومِل بجذعك مع ذراعك.
-      - اعتدل ببطء ودع يدك تنزلق عائدة.
+      - اعتدل ببطء ودَع يدك تنزلق عائدة.
 
 - id: table-slide-sideways
-  name: { en: Sideways table slide, ar: زلق اليد على الطاولة إلى الجانب }
+  name: { en: Sideways table slide, ar: تمرير اليد على الطاولة إلى الجانب }
   position: sitting
   equipment: [chair, table, towel]
   aliases:
     en:
-      [
-        shoulder abduction table slide,
-        lateral towel slide,
-        table top abduction,
-        passive shoulder abduction,
-        AAROM,
-      ]
-    ar:
-      [
-        زحلقة الإيد للجنب على الترابيزة,
-        مسح الطاولة عالجنب,
-        تبعيد الكتف على الطاولة,
-      ]
+      [shoulder abduction table slide, lateral towel slide, table top abduction,
+       passive shoulder abduction, AAROM]
+    ar: [زحلقة الإيد للجنب على الترابيزة, مسح الطاولة عالجنب, تبعيد الكتف على الطاولة]
   steps:
     en:
       - Sit side-on to a table with your hand resting on a towel.
@@ -90,29 +54,17 @@
     ar:
       - اجلس والطاولة إلى جانبك وضع يدك على منشفة.
       - ادفع المنشفة إلى الجانب ومِل برفق نحو الطاولة.
-      - اعتدل ببطء ودع يدك تنزلق عائدة.
+      - اعتدل ببطء ودَع يدك تنزلق عائدة.
 
 - id: lying-assisted-arm-raise
-  name: { en: Lying assisted arm raise, ar: رفع الذراع بمساعدة مع الاستلقاء }
+  name: { en: Lying assisted arm raise, ar: رفع الذراع بمساعدة أثناء الاستلقاء }
   position: supine
   equipment: [mat]
   aliases:
     en:
-      [
-        supine assisted shoulder flexion,
-        self-assisted forward elevation,
-        clasped hands overhead,
-        shoulder AAROM,
-        shoulder PROM,
-        frozen shoulder stretch,
-      ]
-    ar:
-      [
-        رفع الدراع بالإيد التانية,
-        رفع اليدين وأنت منسدح,
-        ثني الكتف بمساعدة,
-        تمرين الكتف المتجمد,
-      ]
+      [supine assisted shoulder flexion, self-assisted forward elevation, clasped hands overhead,
+       shoulder AAROM, shoulder PROM, frozen shoulder stretch, supine forward flexion]
+    ar: [رفع الدراع بالإيد التانية, رفع اليدين وأنت منسدح, ثني الكتف بمساعدة, تمرين الكتف المتجمد]
   steps:
     en:
       - Lie on your back with your knees bent and your hands clasped.
@@ -126,26 +78,14 @@
       - أنزل ذراعيك ببطء.
 
 - id: stick-shoulder-flexion
-  name: { en: Lying arm raise with stick, ar: رفع الذراعين بالعصا مع الاستلقاء }
+  name: { en: Lying arm raise with stick, ar: رفع الذراعين بالعصا أثناء الاستلقاء }
   position: supine
   equipment: [mat, stick]
   aliases:
     en:
-      [
-        supine wand flexion,
-        cane shoulder flexion,
-        dowel overhead,
-        T-bar flexion,
-        shoulder AAROM,
-        broomstick raise,
-      ]
-    ar:
-      [
-        رفع العصاية فوق الراس,
-        ثني الكتف بالعصا,
-        رفع العكاز وانت نايم,
-        عصاية المكنسة,
-      ]
+      [supine wand flexion, cane shoulder flexion, dowel overhead, T-bar flexion, shoulder AAROM,
+       broomstick raise]
+    ar: [رفع العصاية فوق الراس, ثني الكتف بالعصا, رفع العكاز وانت نايم, عصاية المكنسة]
   steps:
     en:
       - Lie on your back and hold a stick across your hips with both hands.
@@ -156,7 +96,7 @@
       - استلقِ على ظهرك وأمسك عصا بكلتا يديك فوق حوضك.
       - ارفع العصا إلى ما فوق رأسك مع إبقاء المرفقين مستقيمين.
       - تابع بالقدر المريح.
-      - أعدها ببطء.
+      - أعِدها ببطء.
 
 - id: stick-external-rotation
   name: { en: Outward arm turn with stick, ar: تدوير الكتف للخارج بالعصا }
@@ -164,21 +104,9 @@
   equipment: [stick]
   aliases:
     en:
-      [
-        wand external rotation,
-        cane ER,
-        passive external rotation,
-        assisted lateral rotation,
-        dowel ER,
-        shoulder AAROM,
-      ]
-    ar:
-      [
-        الدوران الخارجي بالعصا,
-        لف الكتف لبرا بالعصاية,
-        برم الكتف بالعكاز,
-        دوران خارجي بمساعدة,
-      ]
+      [wand external rotation, cane ER, passive external rotation, assisted lateral rotation,
+       dowel ER, shoulder AAROM]
+    ar: [الدوران الخارجي بالعصا, لف الكتف لبرا بالعصاية, برم الكتف بالعكاز, دوران خارجي بمساعدة]
   steps:
     en:
       - Hold a stick in both hands with your elbows bent at your sides.
@@ -189,7 +117,7 @@
       - أمسك عصا بكلتا يديك ومرفقاك مثنيان بجانبيك.
       - ادفع العصا إلى الجانب ليدور أحد الساعدين للخارج.
       - أبقِ مرفق تلك الذراع ملاصقًا لجنبك.
-      - عد ببطء إلى المنتصف.
+      - عُد ببطء إلى المنتصف.
 
 - id: stick-shoulder-abduction
   name: { en: Side arm raise with stick, ar: رفع الذراع جانبًا بالعصا }
@@ -197,13 +125,7 @@
   equipment: [stick]
   aliases:
     en:
-      [
-        wand abduction,
-        cane shoulder abduction,
-        assisted abduction,
-        dowel abduction,
-        shoulder AAROM,
-      ]
+      [wand abduction, cane shoulder abduction, assisted abduction, dowel abduction, shoulder AAROM]
     ar: [تبعيد الكتف بالعصا, رفع الدراع للجنب بالعصاية, دف الإيد بالعكاز عالجنب]
   steps:
     en:
@@ -223,13 +145,8 @@
   equipment: [stick]
   aliases:
     en:
-      [
-        wand extension,
-        cane shoulder extension,
-        assisted shoulder extension,
-        dowel extension,
-        shoulder AAROM,
-      ]
+      [wand extension, cane shoulder extension, assisted shoulder extension, dowel extension,
+       shoulder AAROM]
     ar: [بسط الكتف بالعصا, رفع العصاية لورا, مد الكتف بالعكاز]
   steps:
     en:
@@ -247,13 +164,8 @@
   equipment: [stick]
   aliases:
     en:
-      [
-        wand internal rotation,
-        cane IR,
-        assisted hand behind back,
-        assisted medial rotation,
-        HBB with stick,
-      ]
+      [wand internal rotation, cane IR, assisted hand behind back, assisted medial rotation,
+       HBB with stick, passive internal rotation]
     ar: [الدوران الداخلي بالعصا, سحب العصاية ورا الضهر, لف الكتف لجوه بالعكاز]
   steps:
     en:
@@ -271,14 +183,8 @@
   equipment: [chair, doorway, strap]
   aliases:
     en:
-      [
-        overhead pulleys,
-        pulley flexion,
-        over door pulley,
-        rope and pulley,
-        assisted elevation,
-        shoulder AAROM,
-      ]
+      [overhead pulleys, pulley flexion, over door pulley, rope and pulley, assisted elevation,
+       shoulder AAROM]
     ar: [بكرة الكتف, تمرين الحبل والبكرة, بكرة الباب, سحب الحبل للدراع]
   steps:
     en:
@@ -297,23 +203,8 @@
   position: standing
   equipment: [wall]
   aliases:
-    en:
-      [
-        wall walk,
-        finger walk,
-        wall crawl,
-        finger ladder,
-        spider walk,
-        shoulder flexion on wall,
-      ]
-    ar:
-      [
-        مشي الصوابع على الحيطة,
-        تسلق الجدار,
-        طلوع الإيد على الحيط,
-        تسلق الطوفة,
-        سلم الأصابع,
-      ]
+    en: [wall walk, finger walk, wall crawl, finger ladder, spider walk, shoulder flexion on wall]
+    ar: [مشي الصوابع على الحيطة, تسلق الجدار, طلوع الإيد على الحيط, تسلق الطوفة, سلم الأصابع]
   steps:
     en:
       - Stand facing a wall with your hand on it at chest height.
@@ -332,19 +223,9 @@
   equipment: [wall]
   aliases:
     en:
-      [
-        abduction wall walk,
-        side finger walk,
-        lateral wall crawl,
-        finger ladder abduction,
-        side wall stretch,
-      ]
-    ar:
-      [
-        مشي الصوابع على الحيطة بالجنب,
-        تسلق الجدار الجانبي,
-        تبعيد الكتف على الحيط,
-      ]
+      [abduction wall walk, side finger walk, lateral wall crawl, finger ladder abduction,
+       side wall stretch]
+    ar: [مشي الصوابع على الحيطة بالجنب, تسلق الجدار الجانبي, تبعيد الكتف على الحيط]
   steps:
     en:
       - Stand side-on to a wall with your hand on it.
@@ -362,14 +243,7 @@
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        active shoulder flexion,
-        shoulder AROM,
-        forward elevation,
-        overhead reach,
-        arm lift,
-      ]
+    en: [active shoulder flexion, shoulder AROM, forward elevation, overhead reach, arm lift]
     ar: [ثني الكتف, رفع الدراع لقدام, رفع الإيد لفوق, رفع اليد فوق الراس]
   steps:
     en:
@@ -387,13 +261,8 @@
   equipment: []
   aliases:
     en:
-      [
-        active shoulder abduction,
-        shoulder AROM,
-        lateral arm lift,
-        arm out to the side,
-        shoulder ABD,
-      ]
+      [active shoulder abduction, shoulder AROM, lateral arm lift, arm out to the side,
+       shoulder ABD]
     ar: [تبعيد الكتف, رفع الدراع للجنب, فتح الإيد عالجنب, إبعاد الذراع]
   steps:
     en:
@@ -410,14 +279,7 @@
   position: standing
   equipment: []
   aliases:
-    en:
-      [
-        shrugs,
-        scapular elevation,
-        shoulder lifts,
-        shoulders to ears,
-        shoulder girdle elevation,
-      ]
+    en: [shrugs, scapular elevation, shoulder lifts, shoulders to ears, shoulder girdle elevation]
     ar: [هز الكتفين, رفع الكتاف, رفع لوح الكتف, شراجز, رفع الجتوف]
   steps:
     en:
@@ -434,13 +296,7 @@
   position: sitting
   equipment: [chair]
   aliases:
-    en:
-      [
-        shoulder circles,
-        backward shoulder rolls,
-        scapular circles,
-        shoulder girdle warm-up,
-      ]
+    en: [shoulder circles, backward shoulder rolls, scapular circles, shoulder girdle warm-up]
     ar: [لف الكتاف, دوائر الكتفين, برم الكتاف لورا, تليين الأكتاف]
   steps:
     en:
@@ -450,7 +306,7 @@
     ar:
       - اجلس معتدلًا وذراعاك مسترخيتان.
       - حرّك كتفيك للأمام ثم للأعلى نحو أذنيك.
-      - أدرهما للخلف ثم للأسفل في دائرة سلسة.
+      - أدِرهما للخلف ثم للأسفل في دائرة سلسة.
 
 - id: hand-behind-back-reach
   name: { en: Hand behind back, ar: مد اليد خلف الظهر }
@@ -458,14 +314,8 @@
   equipment: []
   aliases:
     en:
-      [
-        HBB,
-        active internal rotation,
-        functional IR,
-        Apley reach,
-        back scratch,
-        medial rotation reach,
-      ]
+      [HBB, active internal rotation, functional IR, Apley reach, back scratch,
+       medial rotation reach]
     ar: [الإيد ورا الضهر, الدوران الداخلي للكتف, لف الدراع لورا, حك الظهر]
   steps:
     en:
@@ -483,20 +333,9 @@
   equipment: []
   aliases:
     en:
-      [
-        crossover arm stretch,
-        posterior capsule stretch,
-        horizontal adduction stretch,
-        arm across chest,
-        rear deltoid stretch,
-      ]
-    ar:
-      [
-        إطالة المحفظة الخلفية,
-        شد الدراع على الصدر,
-        استرتش الكتف الخلفي,
-        تمديد خلف الكتف,
-      ]
+      [crossover arm stretch, posterior capsule stretch, horizontal adduction stretch,
+       arm across chest, rear deltoid stretch, cross-body reach]
+    ar: [إطالة المحفظة الخلفية, شد الدراع على الصدر, استرتش الكتف الخلفي, تمديد خلف الكتف]
   steps:
     en:
       - Lift one arm in front of you and hold it just above the elbow.
@@ -510,25 +349,14 @@
       - أرخِ ذراعك ببطء.
 
 - id: sleeper-stretch
-  name: { en: Sleeper stretch, ar: إطالة الكتف مع الاستلقاء على الجنب }
+  name: { en: Sleeper stretch, ar: إطالة الكتف أثناء الاستلقاء على الجنب }
   position: side_lying
   equipment: [mat, pillow]
   aliases:
     en:
-      [
-        side-lying internal rotation stretch,
-        posterior shoulder stretch,
-        GIRD stretch,
-        shoulder IR stretch,
-        medial rotation stretch,
-      ]
-    ar:
-      [
-        إطالة النائم,
-        سليبر استرتش,
-        تمديد الكتف وانت نايم على جنبك,
-        إطالة الدوران الداخلي,
-      ]
+      [side-lying internal rotation stretch, posterior shoulder stretch, GIRD stretch,
+       shoulder IR stretch, medial rotation stretch]
+    ar: [إطالة النائم, سليبر استرتش, تمديد الكتف وانت نايم على جنبك, إطالة الدوران الداخلي]
   steps:
     en:
       - Lie on your side with your lower arm in front of you, elbow bent and hand pointing up.
@@ -542,19 +370,13 @@
       - أرخِ ذراعك ببطء.
 
 - id: towel-shoulder-stretch
-  name:
-    { en: Towel stretch behind the back, ar: إطالة الكتف بالمنشفة خلف الظهر }
+  name: { en: Towel stretch behind the back, ar: إطالة الكتف بالمنشفة خلف الظهر }
   position: standing
   equipment: [towel]
   aliases:
     en:
-      [
-        towel internal rotation stretch,
-        shoulder IR stretch with strap,
-        HBB stretch,
-        back drying stretch,
-        frozen shoulder towel stretch,
-      ]
+      [towel internal rotation stretch, shoulder IR stretch with strap, HBB stretch,
+       back drying stretch, frozen shoulder towel stretch]
     ar: [تمرين الفوطة ورا الضهر, سحب البشكير, دوران داخلي بالمنشفة, تنشيف الظهر]
   steps:
     en:
@@ -567,28 +389,16 @@
       - اثبت، ثم أنزل يدك ببطء.
 
 - id: doorway-external-rotation-stretch
-  name:
-    {
-      en: Outward turn stretch in doorway,
-      ar: إطالة دوران الكتف للخارج عند الباب,
-    }
+  name: { en: Outward turn stretch in doorway, ar: تدوير الكتف للخارج عند الباب }
   position: standing
   equipment: [doorway]
   aliases:
     en:
-      [
-        door frame external rotation stretch,
-        shoulder ER stretch,
-        lateral rotation stretch,
-        anterior capsule stretch,
-      ]
+      [door frame external rotation stretch, shoulder ER stretch, lateral rotation stretch,
+       anterior capsule stretch]
     ar:
-      [
-        إطالة الدوران الخارجي,
-        استرتش الكتف على حلق الباب,
-        لف الكتف لبرا عالباب,
-        إطالة المحفظة الأمامية,
-      ]
+      [إطالة الدوران الخارجي, استرتش الكتف على حلق الباب, لف الكتف لبرا عالباب,
+       إطالة المحفظة الأمامية]
   steps:
     en:
       - Stand at a doorway with your elbow bent at your side and your palm on the frame.
@@ -597,24 +407,18 @@
       - Turn back slowly.
     ar:
       - قف عند الباب ومرفقك مثني بجانبك وراحة يدك على الإطار.
-      - أدر جسمك ببطء بعيدًا عن تلك اليد.
+      - أدِر جسمك ببطء بعيدًا عن تلك اليد.
       - أبقِ مرفقك ملاصقًا لجنبك واثبت.
-      - عد ببطء.
+      - عُد ببطء.
 
 - id: lying-elbow-opening
-  name: { en: Lying elbow opening, ar: فتح المرفقين مع الاستلقاء }
+  name: { en: Lying elbow opening, ar: فتح المرفقين أثناء الاستلقاء }
   position: supine
   equipment: [mat]
   aliases:
     en:
-      [
-        hands behind head stretch,
-        elbow winging,
-        shoulder butterfly,
-        abduction external rotation,
-        ABER stretch,
-        chicken wings,
-      ]
+      [hands behind head stretch, elbow winging, shoulder butterfly, abduction external rotation,
+       ABER stretch, chicken wings]
     ar: [الإيدين ورا الراس, فراشة الكتف, فتح الكوعين, تبعيد مع دوران خارجي]
   steps:
     en:
@@ -623,7 +427,7 @@
       - Hold, then bring them up again.
     ar:
       - استلقِ على ظهرك ويداك خلف رأسك ومرفقاك للأعلى.
-      - دع مرفقيك ينزلان إلى الجانبين بالقدر المريح.
+      - دَع مرفقيك ينزلان إلى الجانبين بالقدر المريح.
       - اثبت، ثم ارفعهما من جديد.
 
 - id: isometric-shoulder-flexion
@@ -632,19 +436,9 @@
   equipment: [wall, towel]
   aliases:
     en:
-      [
-        isometric shoulder flexion,
-        static shoulder flexion,
-        shoulder isometrics,
-        anterior deltoid isometric,
-      ]
-    ar:
-      [
-        ثني الكتف الثابت,
-        أيزومترك الكتف للأمام,
-        زق الحيطة بالقبضة,
-        دف الجدار لقدام,
-      ]
+      [isometric shoulder flexion, static shoulder flexion, shoulder isometrics,
+       anterior deltoid isometric]
+    ar: [ثني الكتف الثابت, أيزومترك الكتف للأمام, زق الحيطة بالقبضة, دف الجدار لقدام]
   steps:
     en:
       - Face a wall with your elbow bent and a folded towel between your fist and the wall.
@@ -661,19 +455,9 @@
   equipment: [wall, towel]
   aliases:
     en:
-      [
-        isometric shoulder extension,
-        static shoulder extension,
-        shoulder isometrics,
-        posterior deltoid isometric,
-      ]
-    ar:
-      [
-        بسط الكتف الثابت,
-        أيزومترك الكتف للخلف,
-        زق الحيطة بالكوع لورا,
-        دف الجدار بالكوع,
-      ]
+      [isometric shoulder extension, static shoulder extension, shoulder isometrics,
+       posterior deltoid isometric]
+    ar: [بسط الكتف الثابت, أيزومترك الكتف للخلف, زق الحيطة بالكوع لورا, دف الجدار بالكوع]
   steps:
     en:
       - Stand with your back to a wall and a folded towel behind your bent elbow.
@@ -690,19 +474,9 @@
   equipment: [wall, towel]
   aliases:
     en:
-      [
-        isometric shoulder abduction,
-        static shoulder abduction,
-        shoulder isometrics,
-        middle deltoid isometric,
-      ]
-    ar:
-      [
-        تبعيد الكتف الثابت,
-        أيزومترك الكتف للجنب,
-        زق الحيطة بالكوع للجنب,
-        دفش الحيط عالجنب,
-      ]
+      [isometric shoulder abduction, static shoulder abduction, shoulder isometrics,
+       middle deltoid isometric]
+    ar: [تبعيد الكتف الثابت, أيزومترك الكتف للجنب, زق الحيطة بالكوع للجنب, دفش الحيط عالجنب]
   steps:
     en:
       - Stand side-on to a wall with a folded towel between your bent elbow and the wall.
@@ -719,20 +493,9 @@
   equipment: [wall, towel]
   aliases:
     en:
-      [
-        isometric shoulder external rotation,
-        static lateral rotation,
-        isometric ER,
-        rotator cuff isometrics,
-        shoulder isometrics,
-      ]
-    ar:
-      [
-        الدوران الخارجي الثابت للكتف,
-        أيزومترك الكفة المدورة,
-        زق الحيطة بضهر الإيد,
-        دف الجدار لبرا,
-      ]
+      [isometric shoulder external rotation, static lateral rotation, isometric ER,
+       rotator cuff isometrics, shoulder isometrics]
+    ar: [الدوران الخارجي الثابت للكتف, أيزومترك الكفة المدورة, زق الحيطة بضهر الإيد, دف الجدار لبرا]
   steps:
     en:
       - Stand side-on to a wall, elbow bent, with a folded towel between your wrist and the wall.
@@ -744,26 +507,14 @@
       - اثبت وتنفّس بشكل طبيعي، ثم استرخِ.
 
 - id: isometric-internal-rotation
-  name:
-    { en: Inward palm press into door frame, ar: ضغط راحة اليد على إطار الباب }
+  name: { en: Inward palm press into door frame, ar: ضغط راحة اليد على إطار الباب }
   position: standing
   equipment: [doorway]
   aliases:
     en:
-      [
-        isometric shoulder internal rotation,
-        static medial rotation,
-        isometric IR,
-        subscapularis isometric,
-        shoulder isometrics,
-      ]
-    ar:
-      [
-        الدوران الداخلي الثابت للكتف,
-        أيزومترك الكتف للداخل,
-        زق حلق الباب بالكف,
-        دف الباب لجوه,
-      ]
+      [isometric shoulder internal rotation, static medial rotation, isometric IR,
+       subscapularis isometric, shoulder isometrics]
+    ar: [الدوران الداخلي الثابت للكتف, أيزومترك الكتف للداخل, زق حلق الباب بالكف, دف الباب لجوه]
   steps:
     en:
       - Stand at a doorway with your elbow bent and your palm against the frame.
@@ -775,29 +526,14 @@
       - اثبت وتنفّس بشكل طبيعي، ثم استرخِ.
 
 - id: band-external-rotation
-  name:
-    {
-      en: Two-arm outward turn with band,
-      ar: تدوير الكتفين للخارج بشريط المقاومة,
-    }
+  name: { en: Two-arm outward turn with band, ar: تدوير الكتفين للخارج بشريط المقاومة }
   position: standing
   equipment: [resistance_band]
   aliases:
     en:
-      [
-        shoulder external rotation with band,
-        bilateral ER,
-        no money exercise,
-        theraband lateral rotation,
-        rotator cuff strengthening,
-      ]
-    ar:
-      [
-        دوران خارجي بالمطاط,
-        فتح الأستك بالإيدين,
-        لف الكتاف لبرا بالثيراباند,
-        تقوية الكفة المدورة,
-      ]
+      [shoulder external rotation with band, bilateral ER, no money exercise,
+       theraband lateral rotation, rotator cuff strengthening]
+    ar: [دوران خارجي بالمطاط, فتح الأستك بالإيدين, لف الكتاف لبرا بالثيراباند, تقوية الكفة المدورة]
   steps:
     en:
       - Hold a band between your hands with your elbows bent at your sides.
@@ -805,8 +541,8 @@
       - Bring your hands back slowly.
     ar:
       - أمسك الشريط بين يديك ومرفقاك مثنيان بجانبيك.
-      - باعد بين يديك مع إبقاء المرفقين ملاصقين لجنبيك.
-      - أعد يديك ببطء.
+      - باعِد بين يديك مع إبقاء المرفقين ملاصقين لجنبيك.
+      - أعِد يديك ببطء.
 
 - id: anchored-band-external-rotation
   name: { en: Outward arm turn with band, ar: تدوير الكتف للخارج بشريط مثبت }
@@ -814,21 +550,9 @@
   equipment: [resistance_band]
   aliases:
     en:
-      [
-        single arm shoulder external rotation,
-        theraband ER,
-        resisted lateral rotation,
-        infraspinatus strengthening,
-        rotator cuff,
-        RTC,
-      ]
-    ar:
-      [
-        الدوران الخارجي بمقاومة,
-        لف الدراع لبرا بالأستك,
-        سحب المغيطة لبرا,
-        تقوية أوتار الكتف,
-      ]
+      [single arm shoulder external rotation, theraband ER, resisted lateral rotation,
+       infraspinatus strengthening, rotator cuff, RTC]
+    ar: [الدوران الخارجي بمقاومة, لف الدراع لبرا بالأستك, سحب المغيطة لبرا, تقوية أوتار الكتف]
   steps:
     en:
       - Fix a band firmly at waist height and stand side-on to it.
@@ -838,8 +562,8 @@
     ar:
       - ثبّت الشريط بإحكام بمستوى خصرك وقف وهو إلى جانبك.
       - أمسكه باليد البعيدة ومرفقك مثني وساعدك أمام بطنك.
-      - أدر ساعدك للخارج مع إبقاء المرفق بجانبك.
-      - عد ببطء.
+      - أدِر ساعدك للخارج مع إبقاء المرفق بجانبك.
+      - عُد ببطء.
 
 - id: band-internal-rotation
   name: { en: Inward arm turn with band, ar: تدوير الكتف للداخل بشريط مثبت }
@@ -847,21 +571,9 @@
   equipment: [resistance_band]
   aliases:
     en:
-      [
-        shoulder internal rotation with band,
-        theraband IR,
-        resisted medial rotation,
-        subscapularis strengthening,
-        rotator cuff,
-        RTC,
-      ]
-    ar:
-      [
-        الدوران الداخلي بمقاومة,
-        لف الدراع لجوه بالأستك,
-        سحب المطاط للبطن,
-        تقوية تحت الكتف,
-      ]
+      [shoulder internal rotation with band, theraband IR, resisted medial rotation,
+       subscapularis strengthening, rotator cuff, RTC]
+    ar: [الدوران الداخلي بمقاومة, لف الدراع لجوه بالأستك, سحب المطاط للبطن, تقوية تحت الكتف]
   steps:
     en:
       - Fix a band firmly at waist height and stand side-on to it.
@@ -872,27 +584,17 @@
       - ثبّت الشريط بإحكام بمستوى خصرك وقف وهو إلى جانبك.
       - أمسكه باليد القريبة ومرفقك مثني بجانبك.
       - اسحب يدك نحو بطنك مع إبقاء المرفق ثابتًا.
-      - عد ببطء.
+      - عُد ببطء.
 
 - id: band-shoulder-extension
-  name:
-    {
-      en: Straight arm pull-back with band,
-      ar: سحب الذراعين للخلف بشريط المقاومة,
-    }
+  name: { en: Straight arm pull-back with band, ar: سحب الذراعين للخلف بشريط المقاومة }
   position: standing
   equipment: [resistance_band]
   aliases:
     en:
-      [
-        resisted shoulder extension,
-        theraband extension,
-        straight arm pulldown,
-        straight arm row,
-        low row,
-      ]
-    ar:
-      [بسط الكتف بمقاومة, سحب الأستك لورا, مد الكتف بالمطاط, شد الثيراباند لتحت]
+      [resisted shoulder extension, theraband extension, straight arm pulldown, straight arm row,
+       low row]
+    ar: [بسط الكتف بمقاومة, سحب الأستك لورا, مد الكتف بالمطاط, شد الثيراباند لتحت]
   steps:
     en:
       - Fix a band firmly at chest height and face it, holding an end in each hand.
@@ -901,28 +603,17 @@
     ar:
       - ثبّت الشريط بإحكام بمستوى صدرك وقف مواجهًا له ممسكًا بطرفيه.
       - اسحب ذراعيك مستقيمتين للأسفل وللخلف حتى جانبيك.
-      - دعهما تعودان للأمام ببطء.
+      - دَعهما تعودان للأمام ببطء.
 
 - id: band-shoulder-flexion
-  name:
-    { en: Forward arm raise with band, ar: رفع الذراع للأمام بشريط المقاومة }
+  name: { en: Forward arm raise with band, ar: رفع الذراع للأمام بشريط المقاومة }
   position: standing
   equipment: [resistance_band]
   aliases:
     en:
-      [
-        resisted shoulder flexion,
-        theraband front raise,
-        banded forward elevation,
-        anterior deltoid strengthening,
-      ]
-    ar:
-      [
-        ثني الكتف بمقاومة,
-        رفرفة أمامي بالأستك,
-        رفع الإيد لقدام بالمطاط,
-        تقوية الدالية الأمامية,
-      ]
+      [resisted shoulder flexion, theraband front raise, banded forward elevation,
+       anterior deltoid strengthening]
+    ar: [ثني الكتف بمقاومة, رفرفة أمامي بالأستك, رفع الإيد لقدام بالمطاط, تقوية الدالية الأمامية]
   steps:
     en:
       - Stand on one end of a band and hold the other end by your side.
@@ -939,19 +630,9 @@
   equipment: [resistance_band]
   aliases:
     en:
-      [
-        resisted shoulder abduction,
-        theraband lateral raise,
-        banded side raise,
-        middle deltoid strengthening,
-      ]
-    ar:
-      [
-        تبعيد الكتف بمقاومة,
-        رفرفة جانبي بالأستك,
-        رفع الإيد عالجنب بالمطاط,
-        تقوية العضلة الدالية,
-      ]
+      [resisted shoulder abduction, theraband lateral raise, banded side raise,
+       middle deltoid strengthening]
+    ar: [تبعيد الكتف بمقاومة, رفرفة جانبي بالأستك, رفع الإيد عالجنب بالمطاط, تقوية العضلة الدالية]
   steps:
     en:
       - Stand on one end of a band and hold the other end by your side.
@@ -963,18 +644,11 @@
       - أنزلها ببطء دون أن تميل بجسمك.
 
 - id: band-shoulder-adduction
-  name:
-    { en: Arm pull to side with band, ar: ضم الذراع إلى الجنب بشريط المقاومة }
+  name: { en: Arm pull to side with band, ar: ضم الذراع إلى الجنب بشريط المقاومة }
   position: standing
   equipment: [resistance_band]
   aliases:
-    en:
-      [
-        resisted shoulder adduction,
-        theraband adduction,
-        side pulldown,
-        banded shoulder ADD,
-      ]
+    en: [resisted shoulder adduction, theraband adduction, side pulldown, banded shoulder ADD]
     ar: [تقريب الكتف بمقاومة, ضم الدراع بالأستك, سحب المطاط للجنب]
   steps:
     en:
@@ -986,23 +660,15 @@
       - ثبّت الشريط بإحكام أعلى من مستوى رأسك وقف وهو إلى جانبك.
       - أمسكه وذراعك القريبة ممدودة إلى الجانب.
       - اسحب ذراعك مستقيمة للأسفل حتى جنبك.
-      - دعها ترتفع ببطء.
+      - دَعها ترتفع ببطء.
 
 - id: band-diagonal-lift
-  name: { en: Diagonal arm lift with band, ar: رفع الذراع قطريًا بشريط المقاومة }
+  name: { en: Diagonal arm lift with band, ar: رفع الذراع في خط مائل بشريط المقاومة }
   position: standing
   equipment: [resistance_band]
   aliases:
-    en:
-      [
-        PNF D2 flexion,
-        draw the sword,
-        theraband diagonal,
-        D2 pattern,
-        sword pull,
-      ]
-    ar:
-      [النمط القطري للكتف, حركة سحب السيف, رفع الأستك بالورب, سحب المطاط المائل]
+    en: [PNF D2 flexion, draw the sword, theraband diagonal, D2 pattern, sword pull]
+    ar: [النمط القطري للكتف, حركة سحب السيف, رفع الأستك بالورب, سحب المطاط المائل]
   steps:
     en:
       - Stand on one end of a band and hold the other end in the opposite hand, across your body.
@@ -1014,22 +680,13 @@
       - أنزلها ببطء في المسار نفسه.
 
 - id: band-external-rotation-raised
-  name:
-    {
-      en: Raised arm outward turn with band,
-      ar: تدوير الذراع المرفوعة بشريط المقاومة,
-    }
+  name: { en: Raised arm outward turn with band, ar: تدوير الذراع المرفوعة بشريط المقاومة }
   position: standing
   equipment: [resistance_band]
   aliases:
     en:
-      [
-        external rotation at 90 degrees,
-        90/90 ER,
-        abducted external rotation,
-        thrower's ten,
-        overhead rotator cuff,
-      ]
+      [external rotation at 90 degrees, 90/90 ER, abducted external rotation, thrower's ten,
+       overhead rotator cuff]
     ar: [دوران خارجي بزاوية 90, تمرين الرمي بالأستك, لف الكتف لفوق بالمطاط]
   steps:
     en:
@@ -1040,7 +697,7 @@
     ar:
       - ثبّت الشريط بإحكام بمستوى صدرك وقف مواجهًا له.
       - أمسكه ومرفقك مثني ومرفوع إلى الجانب بمستوى الكتف.
-      - أدر ساعدك للأعلى حتى تتجه يدك نحو السقف.
+      - أدِر ساعدك للأعلى حتى تتجه يدك نحو السقف.
       - أنزل يدك ببطء مع إبقاء المرفق ثابتًا.
 
 - id: side-lying-external-rotation
@@ -1049,20 +706,9 @@
   equipment: [mat, pillow, dumbbell]
   aliases:
     en:
-      [
-        side-lying shoulder external rotation,
-        sidelying ER,
-        dumbbell lateral rotation,
-        teres minor strengthening,
-        rotator cuff,
-        SLER,
-      ]
-    ar:
-      [
-        دوران خارجي بالدمبل,
-        لف الدراع وانت نايم على جنبك,
-        تقوية الكفة المدورة بوزن,
-      ]
+      [side-lying shoulder external rotation, sidelying ER, dumbbell lateral rotation,
+       teres minor strengthening, rotator cuff, SLER]
+    ar: [دوران خارجي بالدمبل, لف الدراع وانت نايم على جنبك, تقوية الكفة المدورة بوزن]
   steps:
     en:
       - Lie on your side with a weight in your top hand and that elbow bent against your waist.
@@ -1070,7 +716,7 @@
       - Lower the weight slowly.
     ar:
       - استلقِ على جنبك وأمسك ثقلًا بيدك العليا ومرفقك مثني وملاصق لخصرك.
-      - أدر ساعدك نحو السقف مع إبقاء المرفق في مكانه.
+      - أدِر ساعدك نحو السقف مع إبقاء المرفق في مكانه.
       - أنزل الثقل ببطء.
 
 - id: dumbbell-scaption
@@ -1079,14 +725,8 @@
   equipment: [dumbbell]
   aliases:
     en:
-      [
-        scaption,
-        full can,
-        scapular plane elevation,
-        supraspinatus strengthening,
-        V raise,
-        Jobe exercise,
-      ]
+      [scaption, full can, scapular plane elevation, supraspinatus strengthening, V raise,
+       Jobe exercise]
     ar: [الرفع في مستوى لوح الكتف, رفرفة بالدمبل, تقوية فوق الشوكة, سكابشن]
   steps:
     en:
@@ -1095,7 +735,7 @@
       - Lower them slowly, keeping your shoulders relaxed.
     ar:
       - قف وأمسك ثقلًا في كل يد والإبهامان للأمام.
-      - ارفع ذراعيك بين الأمام والجانب حتى مستوى الكتفين.
+      - ارفع ذراعيك للأمام مع فتحهما بزاوية واسعة حتى مستوى الكتفين.
       - أنزلهما ببطء مع إبقاء كتفيك مسترخيتين.
 
 - id: dumbbell-overhead-press
@@ -1103,14 +743,7 @@
   position: sitting
   equipment: [chair, dumbbell]
   aliases:
-    en:
-      [
-        shoulder press,
-        military press,
-        seated dumbbell press,
-        OHP,
-        overhead lift,
-      ]
+    en: [shoulder press, military press, seated dumbbell press, OHP, overhead lift]
     ar: [ضغط الكتف بالدمبل, شولدر برس, رفع الوزن فوق الراس, تقوية الكتاف]
   steps:
     en:
@@ -1128,13 +761,8 @@
   equipment: [mat, dumbbell]
   aliases:
     en:
-      [
-        serratus punch,
-        supine scapular protraction,
-        serratus anterior strengthening,
-        ceiling reach,
-        SA punch,
-      ]
+      [serratus punch, supine scapular protraction, serratus anterior strengthening, ceiling reach,
+       SA punch]
     ar: [تقوية العضلة المنشارية, لكمة السقف, دفع لوح الكتف للأمام, بوكس لفوق]
   steps:
     en:
@@ -1152,21 +780,9 @@
   equipment: [wall, small_ball]
   aliases:
     en:
-      [
-        ball on wall,
-        shoulder stabilization,
-        shoulder stabilisation,
-        shoulder proprioception,
-        wall alphabet,
-        closed chain shoulder,
-      ]
-    ar:
-      [
-        لف الكورة على الحيطة,
-        تدوير الطابة على الحيط,
-        ثبات الكتف,
-        الحس العميق للكتف,
-      ]
+      [ball on wall, shoulder stabilization, shoulder stabilisation, shoulder proprioception,
+       wall alphabet, closed chain shoulder]
+    ar: [لف الكورة على الحيطة, تدوير الطابة على الحيط, ثبات الكتف, الحس العميق للكتف]
   steps:
     en:
       - Face a wall and hold a ball against it at shoulder height.
@@ -1178,54 +794,33 @@
       - دحرج الكرة في دوائر صغيرة في اتجاه ثم في عكسه.
 
 - id: lying-arm-circles
-  name: { en: Lying arm circles, ar: دوائر الذراع مع الاستلقاء }
+  name: { en: Lying arm circles, ar: دوائر الذراع أثناء الاستلقاء }
   position: supine
   equipment: [mat]
   aliases:
     en:
-      [
-        supine shoulder circles,
-        anterior deltoid programme,
-        anterior deltoid program,
-        balance point,
-        ceiling circles,
-        Torbay exercise,
-      ]
-    ar:
-      [
-        دواير الدراع وانت نايم,
-        رسم دوائر على السقف,
-        التحكم في الكتف,
-        تدوير اليد وأنت منسدح,
-      ]
+      [supine shoulder circles, anterior deltoid programme, anterior deltoid program, balance point,
+       ceiling circles, Torbay exercise]
+    ar: [دواير الدراع وانت نايم, رسم دوائر على السقف, التحكم في الكتف, تدوير اليد وأنت منسدح]
   steps:
     en:
       - Lie on your back with your knees bent and point one arm at the ceiling.
       - Draw small, slow circles with your hand, keeping your elbow straight.
       - Circle the other way.
     ar:
-      - استلقِ على ظهرك وركبتاك مثنيتان ومدّ إحدى ذراعيك نحو السقف.
+      - استلقِ على ظهرك وركبتاك مثنيتان ومُدّ إحدى ذراعيك نحو السقف.
       - ارسم بيدك دوائر صغيرة ببطء مع إبقاء المرفق مستقيمًا.
       - ارسم الدوائر في الاتجاه المعاكس.
 
 - id: side-lying-arm-raise
-  name: { en: Side-lying arm raise, ar: رفع الذراع مع الاستلقاء على الجنب }
+  name: { en: Side-lying arm raise, ar: رفع الذراع أثناء الاستلقاء على الجنب }
   position: side_lying
   equipment: [mat, pillow]
   aliases:
     en:
-      [
-        side-lying shoulder abduction,
-        sidelying abduction AROM,
-        side-lying lateral raise,
-        gravity-reduced elevation,
-      ]
-    ar:
-      [
-        تبعيد الكتف على الجنب,
-        رفع الدراع وانت نايم على جنبك,
-        رفع الإيد الفوقانية,
-      ]
+      [side-lying shoulder abduction, sidelying abduction AROM, side-lying lateral raise,
+       gravity-reduced elevation]
+    ar: [تبعيد الكتف على الجنب, رفع الدراع وانت نايم على جنبك, رفع الإيد الفوقانية]
   steps:
     en:
       - Lie on your side with your top arm resting along your body.
@@ -1237,19 +832,13 @@
       - أنزلها ببطء.
 
 - id: quadruped-shoulder-tap
-  name:
-    { en: Shoulder tap on hands and knees, ar: لمس الكتف على اليدين والركبتين }
+  name: { en: Shoulder tap on hands and knees, ar: لمس الكتف على اليدين والركبتين }
   position: quadruped
   equipment: [mat]
   aliases:
     en:
-      [
-        quadruped shoulder taps,
-        four point kneeling weight shift,
-        closed chain shoulder stability,
-        CKC,
-        all fours shoulder tap,
-      ]
+      [quadruped shoulder taps, four point kneeling weight shift, closed chain shoulder stability,
+       CKC, all fours shoulder tap]
     ar: [لمس الكتف في وضع الحبو, تحميل الوزن على الدراع, ثبات الكتف على أربع]
   steps:
     en:
@@ -1259,4 +848,4 @@
     ar:
       - ارتكز على يديك وركبتيك وظهرك مستوٍ.
       - ارفع إحدى يديك والمس الكتف المقابلة مع إبقاء جسمك ثابتًا.
-      - أعد يدك إلى البساط وبدّل اليدين.
+      - أعِد يدك إلى البساط وبدّل اليدين.

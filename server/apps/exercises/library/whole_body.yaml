@@ -10,12 +10,12 @@
       - Stand beside a chair and hold its back.
       - Bring your feet together and look ahead.
       - When you feel steady, lift your hand just off the chair.
-      - Hold, then take the chair again.
+      - Keep your balance, then hold the chair again.
     ar:
       - قف بجانب كرسي وأمسك بظهره.
       - ضُمّ قدميك وانظر أمامك.
       - عندما تشعر بالثبات ارفع يدك قليلًا عن الكرسي.
-      - اثبت، ثم أمسك بالكرسي من جديد.
+      - حافظ على توازنك، ثم أمسك بالكرسي من جديد.
 
 - id: semi-tandem-stand
   name: { en: Half-step stand, ar: الوقوف بنصف خطوة }
@@ -60,7 +60,8 @@
   position: standing
   equipment: [chair]
   aliases:
-    en: [single-leg stance, SLS, single-leg balance, Otago one leg stand, stork stand, proprioception]
+    en:
+      [single-leg stance, SLS, single-leg balance, Otago one leg stand, stork stand, proprioception]
     ar: [التوازن على رجل واحدة, الوقفة على إجر وحدة, الاتزان على رجل, وقفة اللقلق]
   steps:
     en:
@@ -79,7 +80,9 @@
   position: standing
   equipment: [balance_pad, wall]
   aliases:
-    en: [single-leg stance on foam, cushion balance, Airex balance, unstable surface balance, wobble cushion, proprioception]
+    en:
+      [single-leg stance on foam, cushion balance, Airex balance, unstable surface balance,
+       wobble cushion, proprioception, standing on a pillow]
     ar: [الوقوف على المخدة, الاتزان على السفنجة, توازن على سطح طري, الحس العميق]
   steps:
     en:
@@ -107,7 +110,7 @@
       - Move across to the other foot.
     ar:
       - أمسك بظهر كرسي وقدماك أوسع من عرض الحوض.
-      - انقل حوضك فوق إحدى القدمين وجذعك منتصب.
+      - انقل حوضك فوق إحدى القدمين وجذعك معتدل.
       - انقله فوق القدم الأخرى.
 
 - id: forward-weight-shift
@@ -142,7 +145,7 @@
     ar:
       - قف بجانب كرسي وضع يدك عليه وارفع الذراع الأخرى أمامك.
       - مُدّها إلى الأمام قدر استطاعتك دون رفع الكعبين.
-      - عُد إلى الوقوف منتصبًا.
+      - عُد إلى الوقوف معتدلًا.
 
 - id: star-reach
   name: { en: Star foot reach, ar: مد القدم في اتجاهات النجمة }
@@ -196,7 +199,7 @@
       - Lower it and lift the other knee.
       - Keep a steady rhythm.
     ar:
-      - قف منتصبًا بالقرب من شيء ثابت تستند إليه.
+      - قف معتدلًا بالقرب من شيء ثابت تستند إليه.
       - ارفع إحدى ركبتيك وحرّك الذراع المقابلة إلى الأمام.
       - أنزلها وارفع الركبة الأخرى.
       - حافظ على إيقاع منتظم.
@@ -250,7 +253,7 @@
     ar:
       - قف بجانب حائط وتأكد أن الطريق خلفك خالٍ.
       - اخطُ إلى الخلف على أصابع قدمك ثم أنزل الكعب.
-      - أبقِ جذعك منتصبًا وواصل المشي إلى الخلف.
+      - أبقِ جذعك معتدلًا وواصل المشي إلى الخلف.
 
 - id: sideways-walk
   name: { en: Sideways walk, ar: المشي الجانبي }
@@ -286,7 +289,7 @@
     ar:
       - قف بجانب حائط بحيث يمكنك لمسه.
       - ارفع مقدمة قدميك.
-      - امشِ على كعبيك بخطوات قصيرة وجذعك منتصب.
+      - امشِ على كعبيك بخطوات قصيرة وجذعك معتدل.
 
 - id: toe-walk
   name: { en: Tiptoe walk, ar: المشي على أطراف الأصابع }
@@ -329,7 +332,9 @@
   position: standing
   equipment: []
   aliases:
-    en: [gait training, gait re-education, heel-toe gait pattern, walking practice, daily walk, ambulation]
+    en:
+      [gait training, gait re-education, heel-toe gait pattern, walking practice, daily walk,
+       ambulation]
     ar: [تدريب المشي, تصحيح المشية, التمشية, المشي العادي]
   steps:
     en:
@@ -338,7 +343,7 @@
       - Swing the opposite arm with each step.
       - Keep your steps the same length.
     ar:
-      - قف منتصبًا وانظر أمامك.
+      - قف معتدلًا وانظر أمامك.
       - اخطُ على كعبك أولًا، ثم انقل وزنك لتدفع بأصابع قدمك.
       - أرجِح الذراع المقابلة مع كل خطوة.
       - اجعل خطواتك متساوية الطول.
@@ -361,11 +366,13 @@
       - أتبِعها بالقدم الأخرى.
 
 - id: stair-climb
-  name: { en: Stairs one step at a time, ar: صعود الدرج درجة درجة }
+  name: { en: Going up stairs, ar: صعود الدرج درجة درجة }
   position: standing
   equipment: [step, wall]
   aliases:
-    en: [stair climbing, Otago stair walking, step-to pattern, stair practice]
+    en:
+      [stair climbing, Otago stair walking, step-to pattern, stair practice,
+       stairs one step at a time]
     ar: [طلوع السلم, طلعة الدرج, ركوب الدرج, سلمة سلمة]
   steps:
     en:
@@ -378,6 +385,25 @@
       - ضع إحدى قدميك كاملة على الدرجة الأولى.
       - اصعد وضع القدم الأخرى على الدرجة نفسها.
       - تأكد من ثباتك قبل الدرجة التالية.
+
+- id: stair-descent
+  name: { en: Going down stairs, ar: نزول الدرج درجة درجة }
+  position: standing
+  equipment: [step, wall]
+  aliases:
+    en: [stair descent, descending stairs, step-to pattern, stair practice]
+    ar: [نزول السلم, نزلة الدرج]
+  steps:
+    en:
+      - Stand near the edge of the step with a hand on the rail or wall.
+      - Lower one foot slowly onto the step below.
+      - Bring your other foot onto the same step.
+      - Steady yourself before the next step.
+    ar:
+      - قف قرب حافة الدرجة وضع يدك على الدرابزين أو الحائط.
+      - أنزل إحدى قدميك ببطء إلى الدرجة التالية.
+      - ضع القدم الأخرى على الدرجة نفسها.
+      - تأكد من ثباتك قبل أن تواصل النزول.
 
 - id: sit-to-stand
   name: { en: Sit to stand, ar: الوقوف من الجلوس }
@@ -393,7 +419,7 @@
       - Move your hips back and sit down slowly.
     ar:
       - اجلس قرب حافة الكرسي وأرجِع قدميك وضع ذراعيك متقاطعتين على صدرك.
-      - مِل إلى الأمام وادفع بقدميك لتقف منتصبًا.
+      - مِل إلى الأمام وادفع بقدميك لتقف معتدلًا.
       - أرجِع حوضك واجلس ببطء.
 
 - id: assisted-sit-to-stand
@@ -429,7 +455,7 @@
     ar:
       - استلقِ على ظهرك في منتصف السرير واثنِ ركبتيك.
       - أدِر رأسك ومُدّ إحدى ذراعيك نحو الجهة المقابلة.
-      - أتبِعها بركبتيك ليدور الكتفان والحوض معًا.
+      - أتبِعها بركبتيك لتدور الكتفان والحوض معًا.
       - عُد إلى ظهرك ببطء.
 
 - id: lying-to-sitting
@@ -437,7 +463,9 @@
   position: side_lying
   equipment: [bed, pillow]
   aliases:
-    en: [getting out of bed, side lying to sit, supine to sit, bed transfer, lie to sit, sit on edge of bed]
+    en:
+      [getting out of bed, side lying to sit, supine to sit, bed transfer, lie to sit,
+       sit on edge of bed]
     ar: [القيام من السرير, القومة من التخت, النهوض من الفراش, القعدة على طرف السرير]
   steps:
     en:
@@ -449,7 +477,7 @@
       - استلقِ على جنبك قرب حافة السرير وركبتاك مثنيتان.
       - أخرِج قدميك من الحافة.
       - ادفع بذراعيك لترفع جذعك بينما تنزل ساقاك.
-      - اجلس منتصبًا حتى تشعر بالثبات.
+      - اجلس معتدلًا حتى تشعر بالثبات.
 
 - id: bed-scoot
   name: { en: Moving sideways in bed, ar: التحرك جانبًا في السرير }
@@ -482,17 +510,18 @@
       - Lean forward and push through your hands and feet to rise.
       - Bring your feet together and straighten up slowly.
     ar:
-      - اركع أمام كرسي ثابت وضع يديك على مقعده.
+      - ارتكز على ركبتيك أمام كرسي ثابت وضع يديك على مقعده.
       - قدّم إحدى قدميك وضعها مستوية على الأرض.
       - مِل إلى الأمام وادفع بيديك وقدميك لتنهض.
       - ضُمّ قدميك واعتدل ببطء.
 
 - id: seated-side-reach
-  name: { en: Seated side reach, ar: مد الذراع جانبًا أثناء الجلوس }
+  name: { en: Seated side reach, ar: مد الذراع جانبًا جلوسًا }
   position: sitting
   equipment: [chair]
   aliases:
-    en: [seated weight shift, dynamic sitting balance, lateral reach in sitting, stroke trunk control]
+    en:
+      [seated weight shift, dynamic sitting balance, lateral reach in sitting, stroke trunk control]
     ar: [توازن الجلوس, نقل الوزن وأنت قاعد, مد الإيد عالجنب, تحكم الجذع بعد الجلطة]
   steps:
     en:
@@ -501,17 +530,19 @@
       - Keep both feet on the floor.
       - Return to the middle.
     ar:
-      - اجلس منتصبًا وقدماك على الأرض وارفع إحدى ذراعيك إلى الجانب.
+      - اجلس معتدلًا وقدماك على الأرض وارفع إحدى ذراعيك إلى الجانب.
       - مُدّها بعيدًا وانقل وزنك إلى ذلك الورك.
       - أبقِ قدميك على الأرض.
       - عُد إلى المنتصف.
 
 - id: seated-forward-reach
-  name: { en: Seated two-hand reach, ar: مد اليدين للأمام أثناء الجلوس }
+  name: { en: Seated two-hand reach, ar: مد اليدين للأمام جلوسًا }
   position: sitting
   equipment: [chair]
   aliases:
-    en: [clasped hands forward reach, Bobath reach, seated forward weight shift, stroke sitting balance]
+    en:
+      [clasped hands forward reach, Bobath reach, seated forward weight shift,
+       stroke sitting balance]
     ar: [تمرين بوباث, مد الإيدين لقدام وأنت قاعد, توازن الجلوس بعد الجلطة]
   steps:
     en:
@@ -519,12 +550,12 @@
       - Lean from your hips and reach forward, taking weight through both feet.
       - Sit back up slowly.
     ar:
-      - اجلس منتصبًا وقدماك على الأرض وضُمّ يديك أمامك.
+      - اجلس معتدلًا وقدماك على الأرض وضُمّ يديك أمامك.
       - مِل من الوركين ومُدّ يديك إلى الأمام محمّلًا وزنك على القدمين.
       - اعتدل ببطء.
 
 - id: seated-arm-weight-bearing
-  name: { en: Seated lean on one hand, ar: الاتكاء على اليد أثناء الجلوس }
+  name: { en: Seated lean on one hand, ar: الاتكاء على اليد جلوسًا }
   position: sitting
   equipment: [bed]
   aliases:
@@ -538,14 +569,35 @@
     ar:
       - اجلس على حافة السرير وضع كفّك مبسوطة بجانبك.
       - مِل بوزنك على يدك مع إبقاء الكف على السرير.
-      - ادفع بيدك لتعود إلى الجلوس منتصبًا.
+      - ادفع بيدك لتعود إلى الجلوس معتدلًا.
+
+- id: hand-to-mouth
+  name: { en: Hand to mouth, ar: رفع اليد إلى الفم }
+  position: sitting
+  equipment: [chair, table]
+  aliases:
+    en: [cup to mouth, drinking practice, stroke arm task practice]
+    ar: [الإيد للبق, الإيد للتم, حركة الشرب, تدريب اليد بعد الجلطة]
+  steps:
+    en:
+      - Sit at a table and rest your hand on it, as if holding a cup.
+      - Bend your elbow to bring your hand toward your mouth.
+      - Keep your shoulder down and your body upright.
+      - Lower your hand slowly to the table.
+    ar:
+      - اجلس إلى طاولة وضع يدك عليها كأنك تمسك كوبًا.
+      - اثنِ مرفقك لتقرّب يدك من فمك.
+      - أبقِ كتفك منخفضة وجذعك معتدلًا.
+      - أنزل يدك إلى الطاولة ببطء.
 
 - id: brandt-daroff
   name: { en: Brandt-Daroff exercise, ar: تمرين براندت داروف }
   position: sitting
   equipment: [bed, pillow]
   aliases:
-    en: [Brandt Daroff, BD exercise, vestibular habituation, BPPV exercise, vertigo exercise, sit to side lying]
+    en:
+      [Brandt Daroff, BD exercise, vestibular habituation, BPPV exercise, vertigo exercise,
+       sit to side lying]
     ar: [تمرين الدوخة, تمرين الدوار, تمرين كريستالات الأذن, التعويد الدهليزي]
   steps:
     en:
@@ -561,12 +613,35 @@
       - اجلس وانتظر حتى تشعر بالثبات.
       - افعل الشيء نفسه على الجنب الآخر.
 
+- id: epley-maneuver
+  name: { en: Epley maneuver, ar: مناورة إيبلي }
+  position: long_sitting
+  equipment: [bed, pillow]
+  aliases:
+    en: [home Epley manoeuvre, canalith repositioning, CRP, BPPV maneuver, vestibular repositioning]
+    ar: [حركة إبلي, إرجاع كريستالات الأذن, مناورة الدوار الموضعي]
+  steps:
+    en:
+      - Sit on a bed and turn your head halfway toward the side your therapist chose.
+      - Lie back quickly with a pillow under your shoulders and your head still turned, and wait.
+      - Without lifting your head, turn it halfway toward the other side, and wait.
+      - Roll onto the side you now face, so your nose points toward the bed, and wait.
+      - Sit up slowly on that edge of the bed and stay until you feel steady.
+    ar:
+      - اجلس على السرير وأدِر رأسك نصف التفاتة نحو الجهة التي حدّدها معالجك.
+      - استلقِ على ظهرك بسرعة والوسادة تحت كتفيك ورأسك ما زال ملتفتًا، وانتظر.
+      - أدِر رأسك دون رفعه نصف التفاتة نحو الجهة الأخرى، وانتظر.
+      - انقلب على جنبك في تلك الجهة ليتجه أنفك نحو السرير، وانتظر.
+      - اجلس ببطء على حافة السرير من الجهة نفسها وابقَ حتى تشعر بالثبات.
+
 - id: nose-to-knee
   name: { en: Nose toward knee and up, ar: الانحناء نحو الركبة والاعتدال }
   position: sitting
   equipment: [chair]
   aliases:
-    en: [Cawthorne-Cooksey bending, vestibular habituation bend, motion sensitivity exercise, diagonal bend and sit up]
+    en:
+      [Cawthorne-Cooksey bending, vestibular habituation bend, motion sensitivity exercise,
+       diagonal bend and sit up, bending to pick up an object]
     ar: [تمارين كوثورن كوكسي, التوطية والرفع للدوخة, تعويد الدوار بالانحناء]
   steps:
     en:
@@ -575,7 +650,7 @@
       - Sit back up and look ahead until you feel steady.
       - Bend toward the other knee.
     ar:
-      - اجلس منتصبًا ويداك على فخذيك.
+      - اجلس معتدلًا ويداك على فخذيك.
       - انحنِ إلى الأمام وقرّب أنفك من إحدى ركبتيك.
       - اعتدل وانظر أمامك حتى تشعر بالثبات.
       - انحنِ نحو الركبة الأخرى.
@@ -585,7 +660,9 @@
   position: standing
   equipment: []
   aliases:
-    en: [turning in place, half turns, step turns, Otago walk and turn, vestibular habituation turns]
+    en:
+      [turning in place, half turns, step turns, Otago walk and turn, vestibular habituation turns,
+       360 degree turns]
     ar: [اللف في المكان, البرم بالمحل, الاستدارة, اللفة حوالين نفسك]
   steps:
     en:
@@ -594,7 +671,7 @@
       - Stop and look ahead until you feel steady.
       - Turn back the other way.
     ar:
-      - قف منتصبًا بالقرب من شيء ثابت تستند إليه.
+      - قف معتدلًا بالقرب من شيء ثابت تستند إليه.
       - استدر بخطوات صغيرة دون أن تتقاطع قدماك.
       - توقف وانظر أمامك حتى تشعر بالثبات.
       - استدر في الاتجاه المعاكس.

@@ -4,14 +4,8 @@
   equipment: [table, towel]
   aliases:
     en:
-      [
-        wrist lift,
-        wrist dorsiflexion,
-        wrist AROM,
-        active wrist extension,
-        wrist bend backwards,
-        wrist up and down,
-      ]
+      [wrist lift, wrist dorsiflexion, wrist AROM, active wrist extension, wrist bend backwards,
+       wrist up and down]
     ar: [رفع المعصم, مد الرسغ, رفع الكف لفوق, تحريك مفصل الإيد, فرد الرسغ]
   steps:
     en:
@@ -21,7 +15,7 @@
       - Lower your hand slowly.
     ar:
       - أسند ساعدك إلى طاولة وراحة يدك للأسفل، وضع منشفة ملفوفة تحت رسغك.
-      - دع يدك تتدلى من الحافة.
+      - دَع يدك تتدلى من الحافة.
       - ارفع ظهر يدك نحو السقف مع إبقاء الساعد ثابتًا.
       - أنزل يدك ببطء.
 
@@ -30,14 +24,7 @@
   position: sitting
   equipment: [table, towel]
   aliases:
-    en:
-      [
-        wrist bend,
-        palmar flexion,
-        wrist AROM,
-        active wrist flexion,
-        wrist bend forwards,
-      ]
+    en: [wrist bend, palmar flexion, wrist AROM, active wrist flexion, wrist bend forwards]
     ar: [ثني المعصم, تني الرسغ, طعج المعصم, ثني مفصل الإيد]
   steps:
     en:
@@ -57,21 +44,9 @@
   equipment: [table]
   aliases:
     en:
-      [
-        radial and ulnar deviation,
-        wrist deviation,
-        wrist wave,
-        windscreen wiper,
-        windshield wiper,
-        RD UD,
-      ]
-    ar:
-      [
-        الانحراف الكعبري والزندي,
-        تحريك المعصم يمين ويسار,
-        تحريك الكف يمين وشمال,
-        حركة المساحات,
-      ]
+      [radial and ulnar deviation, wrist deviation, wrist wave, windscreen wiper, windshield wiper,
+       RD UD]
+    ar: [الانحراف الكعبري والزندي, تحريك المعصم يمين ويسار, تحريك الكف يمين وشمال, حركة المساحات]
   steps:
     en:
       - Rest your forearm and hand flat on a table, palm down.
@@ -107,21 +82,9 @@
   equipment: []
   aliases:
     en:
-      [
-        wrist extension stretch,
-        forearm flexor stretch,
-        golfer's elbow stretch,
-        passive wrist extension,
-        stop sign stretch,
-      ]
-    ar:
-      [
-        إطالة قابضات الرسغ,
-        تمديد باطن الساعد,
-        استرتش المعصم,
-        إطالة مرفق لاعب الجولف,
-        شد الكف لورا,
-      ]
+      [wrist extension stretch, forearm flexor stretch, golfer's elbow stretch,
+       passive wrist extension, stop sign stretch]
+    ar: [إطالة قابضات الرسغ, تمديد باطن الساعد, استرتش المعصم, إطالة مرفق لاعب الجولف, شد الكف لورا]
   steps:
     en:
       - Hold your arm out in front of you with your elbow straight.
@@ -129,7 +92,7 @@
       - With your other hand, gently draw your fingers toward you.
       - Hold, then release slowly.
     ar:
-      - مدّ ذراعك أمامك والمرفق مستقيم.
+      - مُدّ ذراعك أمامك والمرفق مستقيم.
       - اثنِ رسغك للخلف حتى تتجه أصابعك للأعلى.
       - اسحب أصابعك نحوك برفق باليد الأخرى.
       - اثبت، ثم أرخِ يدك ببطء.
@@ -140,22 +103,9 @@
   equipment: []
   aliases:
     en:
-      [
-        wrist flexion stretch,
-        forearm extensor stretch,
-        tennis elbow stretch,
-        passive wrist flexion,
-        Mills stretch,
-        ECRB stretch,
-      ]
-    ar:
-      [
-        إطالة باسطات الرسغ,
-        تمديد ظهر الساعد,
-        استرتش الساعد,
-        إطالة كوع التنس,
-        شد الكف لتحت,
-      ]
+      [wrist flexion stretch, forearm extensor stretch, tennis elbow stretch, passive wrist flexion,
+       Mills stretch, ECRB stretch]
+    ar: [إطالة باسطات الرسغ, تمديد ظهر الساعد, استرتش الساعد, إطالة كوع التنس, شد الكف لتحت]
   steps:
     en:
       - Hold your arm out in front of you, elbow straight and palm down.
@@ -163,7 +113,7 @@
       - With your other hand, gently press the back of your hand toward you.
       - Hold, then release slowly.
     ar:
-      - مدّ ذراعك أمامك والمرفق مستقيم وراحة يدك للأسفل.
+      - مُدّ ذراعك أمامك والمرفق مستقيم وراحة يدك للأسفل.
       - اثنِ رسغك حتى تتجه أصابعك للأسفل.
       - اضغط ظهر يدك نحوك برفق باليد الأخرى.
       - اثبت، ثم أرخِ يدك ببطء.
@@ -182,24 +132,34 @@
       - Keep your palms touching and hold.
       - Raise your hands again.
     ar:
-      - ضمّ راحتي يديك أمام صدرك والأصابع للأعلى.
-      - أنزل يديك ببطء ودع مرفقيك يتجهان للخارج.
+      - ضُمّ راحتي يديك أمام صدرك والأصابع للأعلى.
+      - أنزل يديك ببطء ودَع مرفقيك يتجهان للخارج.
       - أبقِ الراحتين متلاصقتين واثبت.
       - ارفع يديك من جديد.
+
+- id: reverse-prayer-stretch
+  name: { en: Backs of hands together stretch, ar: إطالة الرسغين بضم ظهري الكفين }
+  position: sitting
+  equipment: [chair]
+  aliases:
+    en: [reverse prayer stretch, Phalen position, bilateral wrist flexion stretch]
+    ar: [ضم الكفين بالعكس, ضهر الإيد على ضهر الإيد]
+  steps:
+    en:
+      - Put the backs of your hands together in front of your chest, fingers pointing down.
+      - Lower your elbows slowly, keeping your hands touching.
+      - Hold, then raise your elbows again.
+    ar:
+      - ضُمّ ظهري كفّيك أمام صدرك والأصابع للأسفل.
+      - أنزل مرفقيك ببطء مع إبقاء الكفّين متلاصقتين.
+      - اثبت، ثم ارفع مرفقيك من جديد.
 
 - id: dart-throwers-motion
   name: { en: Dart thrower's motion, ar: حركة رمي السهم بالرسغ }
   position: sitting
   equipment: [table]
   aliases:
-    en:
-      [
-        DTM,
-        dart throwing,
-        diagonal wrist movement,
-        midcarpal motion,
-        scapholunate exercise,
-      ]
+    en: [DTM, dart throwing, diagonal wrist movement, midcarpal motion, scapholunate exercise]
     ar: [رمي السهام, حركة الرسغ القطرية, حركة الدارت, رمي النيشان]
   steps:
     en:
@@ -207,9 +167,29 @@
       - Tilt your wrist back and toward the thumb side.
       - Move it slowly forward and toward the little finger side, as if throwing.
     ar:
-      - أسند مرفقك إلى طاولة وضمّ أصابعك كأنك تمسك سهمًا صغيرًا.
+      - أسند مرفقك إلى طاولة وضُمّ أصابعك كأنك تمسك سهمًا صغيرًا.
       - أمِل رسغك للخلف ونحو جهة الإبهام.
       - حرّكه ببطء للأمام ونحو جهة الخنصر كأنك ترمي السهم.
+
+- id: isometric-wrist-extension
+  name: { en: Wrist lift against hand, ar: رفع الرسغ ضد مقاومة اليد }
+  position: sitting
+  equipment: [table]
+  aliases:
+    en:
+      [isometric wrist extension, static wrist extension, wrist isometrics, tennis elbow isometrics]
+    ar: [بسط الرسغ الثابت, أيزومترك المعصم, تمرين كوع التنس الثابت]
+  steps:
+    en:
+      - Rest your forearm on a table, palm down.
+      - Place your other hand on the back of that hand.
+      - Try gently to lift the lower hand while the top hand keeps it still.
+      - Hold while breathing normally, then relax.
+    ar:
+      - أسند ساعدك إلى طاولة وراحة يدك للأسفل.
+      - ضع يدك الأخرى على ظهر تلك اليد.
+      - حاول رفع اليد السفلى برفق بينما تمنعها اليد العليا من الحركة.
+      - اثبت وتنفّس بشكل طبيعي، ثم استرخِ.
 
 - id: dumbbell-wrist-extension
   name: { en: Wrist extension with weight, ar: بسط الرسغ بالثقل }
@@ -217,12 +197,8 @@
   equipment: [table, dumbbell]
   aliases:
     en:
-      [
-        reverse wrist curl,
-        resisted wrist extension,
-        wrist extensor strengthening,
-        palm down wrist curl,
-      ]
+      [reverse wrist curl, resisted wrist extension, wrist extensor strengthening,
+       palm down wrist curl]
     ar: [تقوية باسطات الرسغ, رفع المعصم بالدمبل, رفع الرسغ بوزن, تقوية الساعد]
   steps:
     en:
@@ -240,13 +216,8 @@
   equipment: [table, dumbbell]
   aliases:
     en:
-      [
-        wrist curl,
-        resisted wrist flexion,
-        wrist flexor strengthening,
-        palm up wrist curl,
-        golfer's elbow strengthening,
-      ]
+      [wrist curl, resisted wrist flexion, wrist flexor strengthening, palm up wrist curl,
+       golfer's elbow strengthening]
     ar: [تقوية قابضات الرسغ, ثني المعصم بالدمبل, تني الرسغ بوزن, ريست كيرل]
   steps:
     en:
@@ -259,25 +230,14 @@
       - أنزله ببطء مع إبقاء الساعد على الطاولة.
 
 - id: dumbbell-radial-deviation
-  name:
-    { en: Thumb-up wrist lift with weight, ar: رفع الرسغ جهة الإبهام بالثقل }
+  name: { en: Thumb-up wrist lift with weight, ar: رفع الرسغ جهة الإبهام بالثقل }
   position: sitting
   equipment: [table, dumbbell]
   aliases:
     en:
-      [
-        resisted radial deviation,
-        wrist hammer lift,
-        radial deviation strengthening,
-        sideways wrist curl,
-      ]
-    ar:
-      [
-        الانحراف الكعبري بمقاومة,
-        حركة المطرقة,
-        حركة الشاكوش,
-        رفع المعصم بالجنب بالدمبل,
-      ]
+      [resisted radial deviation, wrist hammer lift, radial deviation strengthening,
+       sideways wrist curl]
+    ar: [الانحراف الكعبري بمقاومة, حركة المطرقة, حركة الشاكوش, رفع المعصم بالجنب بالدمبل]
   steps:
     en:
       - Rest your forearm on a table, thumb up, holding a weight over the edge.
@@ -294,21 +254,9 @@
   equipment: [table]
   aliases:
     en:
-      [
-        tendon gliding,
-        TGE,
-        flexor tendon glides,
-        five hand positions,
-        fist series,
-        carpal tunnel tendon glides,
-      ]
-    ar:
-      [
-        تزليق الأوتار,
-        زحلقة أوتار اليد,
-        تمارين أوتار الصوابع,
-        أوتار النفق الرسغي,
-      ]
+      [tendon gliding, TGE, flexor tendon glides, five hand positions, fist series,
+       carpal tunnel tendon glides]
+    ar: [تزليق الأوتار, زحلقة أوتار اليد, تمارين أوتار الصوابع, أوتار النفق الرسغي]
   steps:
     en:
       - Rest your elbow on a table with your wrist and fingers straight.
@@ -329,14 +277,8 @@
   equipment: [table]
   aliases:
     en:
-      [
-        full fist,
-        composite fist,
-        hand open and close,
-        fist pumps,
-        finger flexion and extension,
-        grip and release,
-      ]
+      [full fist, composite fist, hand open and close, fist pumps, finger flexion and extension,
+       grip and release]
     ar: [القبضة الكاملة, فتح وقفل الإيد, سكر وافتح إيدك, ضم الصوابع, صك اليد]
   steps:
     en:
@@ -353,15 +295,7 @@
   position: sitting
   equipment: [table]
   aliases:
-    en:
-      [
-        claw fist,
-        claw stretch,
-        intrinsic minus,
-        IP flexion,
-        hook grip,
-        intrinsic stretch,
-      ]
+    en: [claw fist, claw stretch, intrinsic minus, IP flexion, hook grip, intrinsic stretch]
     ar: [قبضة المخلب, ثني أطراف الأصابع, تني عقل الصوابع, طعج روس الأصابع]
   steps:
     en:
@@ -379,21 +313,8 @@
   equipment: [table]
   aliases:
     en:
-      [
-        tabletop hand position,
-        MCP flexion,
-        duck hand,
-        intrinsic plus,
-        lumbrical exercise,
-        roof top,
-      ]
-    ar:
-      [
-        وضع سطح الطاولة لليد,
-        منقار البطة,
-        ثني البراجم,
-        ثني المفاصل السنعية السلامية,
-      ]
+      [tabletop hand position, MCP flexion, duck hand, intrinsic plus, lumbrical exercise, roof top]
+    ar: [وضع سطح الطاولة لليد, منقار البطة, ثني البراجم, ثني المفاصل السنعية السلامية]
   steps:
     en:
       - Rest your elbow on a table with your fingers pointing up.
@@ -429,13 +350,8 @@
   equipment: [table]
   aliases:
     en:
-      [
-        finger abduction and adduction,
-        finger fan,
-        finger splay,
-        interossei exercise,
-        fingers apart and together,
-      ]
+      [finger abduction and adduction, finger fan, finger splay, interossei exercise,
+       fingers apart and together]
     ar: [تبعيد وتقريب الأصابع, تفريق الأصابع, فتح الصوابع, مروحة الأصابع]
   steps:
     en:
@@ -444,8 +360,8 @@
       - Slide them back together.
     ar:
       - ضع يدك مبسوطة على طاولة وأصابعك مضمومة.
-      - باعد بين أصابعك مع إبقائها مستقيمة.
-      - ضمّها من جديد.
+      - باعِد بين أصابعك مع إبقائها مستقيمة.
+      - ضُمّها من جديد.
 
 - id: finger-lift
   name: { en: Finger lift, ar: رفع الأصابع عن الطاولة }
@@ -453,14 +369,8 @@
   equipment: [table]
   aliases:
     en:
-      [
-        single finger extension,
-        finger raises,
-        finger taps,
-        piano fingers,
-        extensor tendon glide,
-        EDC exercise,
-      ]
+      [single finger extension, finger raises, finger taps, piano fingers, extensor tendon glide,
+       EDC exercise]
     ar: [بسط الأصابع, رفع صباع صباع, رفع إصبع إصبع, حركة البيانو]
   steps:
     en:
@@ -477,21 +387,8 @@
   position: sitting
   equipment: [table]
   aliases:
-    en:
-      [
-        DIP blocking,
-        DIPJ flexion,
-        FDP glide,
-        distal joint blocking,
-        isolated fingertip flexion,
-      ]
-    ar:
-      [
-        ثني المفصل الطرفي,
-        ثني المفصل السلامي البعيد,
-        تني عقلة الصباع,
-        ثني راس الإصبع,
-      ]
+    en: [DIP blocking, DIPJ flexion, FDP glide, distal joint blocking, isolated fingertip flexion]
+    ar: [ثني المفصل الطرفي, ثني المفصل السلامي البعيد, تني عقلة الصباع, ثني راس الإصبع]
   steps:
     en:
       - Rest your arm on a table with your fingers straight.
@@ -505,25 +402,13 @@
       - افرده من جديد.
 
 - id: middle-joint-blocking
-  name: { en: Blocked middle joint bend, ar: ثني مفصل الإصبع الأوسط مع التثبيت }
+  name: { en: Blocked middle joint bend, ar: ثني المفصل الأوسط للإصبع مع التثبيت }
   position: sitting
   equipment: [table]
   aliases:
     en:
-      [
-        PIP blocking,
-        PIPJ flexion,
-        proximal joint blocking,
-        isolated FDS exercise,
-        finger blocking,
-      ]
-    ar:
-      [
-        ثني المفصل السلامي القريب,
-        تني العقلة الوسطانية,
-        ثني نص الإصبع,
-        تثبيت الصباع,
-      ]
+      [PIP blocking, PIPJ flexion, proximal joint blocking, isolated FDS exercise, finger blocking]
+    ar: [ثني المفصل السلامي القريب, تني العقلة الوسطانية, ثني نص الإصبع, تثبيت الصباع]
   steps:
     en:
       - Rest your arm on a table with your fingers straight.
@@ -541,22 +426,8 @@
   position: sitting
   equipment: [table]
   aliases:
-    en:
-      [
-        thumb opposition,
-        Kapandji,
-        finger to thumb touch,
-        make an O,
-        OK sign,
-        finger dexterity,
-      ]
-    ar:
-      [
-        مقابلة الإبهام,
-        لمس الصوابع بالصباع الكبير,
-        حلقة الإبهام,
-        لمس روس الأصابع,
-      ]
+    en: [thumb opposition, Kapandji, finger to thumb touch, make an O, OK sign, finger dexterity]
+    ar: [مقابلة الإبهام, لمس الصوابع بالصباع الكبير, حلقة الإبهام, لمس روس الأصابع]
   steps:
     en:
       - Rest your elbow on a table with your hand open.
@@ -575,15 +446,9 @@
   equipment: [table]
   aliases:
     en:
-      [
-        thumb flexion,
-        composite thumb flexion,
-        thumb bend,
-        thumb to base of little finger,
-        thumb AROM,
-      ]
-    ar:
-      [ثني الإبهام, تني الصباع الكبير, الإبهام لقاعدة الخنصر, طعج الإصبع الكبير]
+      [thumb flexion, composite thumb flexion, thumb bend, thumb to base of little finger,
+       thumb AROM]
+    ar: [ثني الإبهام, تني الصباع الكبير, الإبهام لقاعدة الخنصر, طعج الإصبع الكبير]
   steps:
     en:
       - Rest your elbow on a table with your hand open.
@@ -592,7 +457,7 @@
     ar:
       - أسند مرفقك إلى طاولة ويدك مفتوحة.
       - اثنِ إبهامك عبر راحة يدك نحو قاعدة الخنصر.
-      - أعده إلى الجانب.
+      - أعِده إلى الجانب.
 
 - id: thumb-abduction
   name: { en: Thumb away from palm, ar: إبعاد الإبهام عن راحة اليد }
@@ -600,14 +465,8 @@
   equipment: [table]
   aliases:
     en:
-      [
-        thumb abduction,
-        palmar abduction,
-        APB exercise,
-        web space opening,
-        thumb C shape,
-        CMC exercise,
-      ]
+      [thumb abduction, palmar abduction, APB exercise, web space opening, thumb C shape,
+       CMC exercise]
     ar: [تبعيد الإبهام, فتح الإبهام, فتح الصباع الكبير, قاعدة الإبهام]
   steps:
     en:
@@ -619,28 +478,15 @@
       - أسند يدك إلى طاولة على جهة الخنصر.
       - ابدأ وإبهامك ملاصق للسبابة.
       - أبعد إبهامك عن راحة يدك كأنك تمسك كوبًا.
-      - أعده ببطء.
+      - أعِده ببطء.
 
 - id: thumb-tip-bend
   name: { en: Thumb tip bend, ar: ثني طرف الإبهام }
   position: sitting
   equipment: [table]
   aliases:
-    en:
-      [
-        thumb IP flexion,
-        thumb IPJ bend,
-        FPL glide,
-        thumb blocking,
-        isolated thumb flexion,
-      ]
-    ar:
-      [
-        ثني عقلة الإبهام,
-        تني طرف الصباع الكبير,
-        ثني راس الإبهام,
-        المفصل السلامي للإبهام,
-      ]
+    en: [thumb IP flexion, thumb IPJ bend, FPL glide, thumb blocking, isolated thumb flexion]
+    ar: [ثني عقلة الإبهام, تني طرف الصباع الكبير, ثني راس الإبهام, المفصل السلامي للإبهام]
   steps:
     en:
       - Rest your arm on a table with your thumb straight.
@@ -657,14 +503,8 @@
   equipment: [table]
   aliases:
     en:
-      [
-        thumb extension,
-        thumb lift,
-        radial abduction,
-        hitchhiker thumb,
-        EPL exercise,
-        De Quervain exercise,
-      ]
+      [thumb extension, thumb lift, radial abduction, hitchhiker thumb, EPL exercise,
+       De Quervain exercise]
     ar: [بسط الإبهام, فرد الصباع الكبير, حركة اللايك, تمرين دي كيرفان]
   steps:
     en:
@@ -682,14 +522,8 @@
   equipment: [table, small_ball]
   aliases:
     en:
-      [
-        grip strengthening,
-        stress ball squeeze,
-        power grip,
-        gross grasp,
-        hand squeeze,
-        sponge squeeze,
-      ]
+      [grip strengthening, stress ball squeeze, power grip, gross grasp, hand squeeze,
+       sponge squeeze, putty squeeze, putty grip]
     ar: [تقوية القبضة, ضغط الكورة بالإيد, عصر الطابة, كبس الطابة, كرة الإسفنج]
   steps:
     en:
@@ -701,28 +535,31 @@
       - اعصر الكرة بأصابعك وإبهامك مع إبقاء الرسغ مستقيمًا.
       - اثبت، ثم أرخِ أصابعك.
 
+- id: towel-wring
+  name: { en: Towel twist, ar: عصر المنشفة }
+  position: sitting
+  equipment: [chair, towel]
+  aliases:
+    en: [towel wring, wringing a cloth, tennis elbow twist]
+    ar: [عصر الفوطة, برم البشكير, لف الفوطة بالإيدين]
+  steps:
+    en:
+      - Sit and hold a rolled towel in front of you with both hands, palms down.
+      - Twist your hands in opposite directions, as if wringing out water.
+      - Twist the other way, keeping your shoulders relaxed.
+    ar:
+      - اجلس وأمسك منشفة ملفوفة أمامك بكلتا يديك والراحتان للأسفل.
+      - لُفّ يديك في اتجاهين متعاكسين كأنك تعصر منها الماء.
+      - لُفّهما في الاتجاه الآخر مع إبقاء كتفيك مسترخيتين.
+
 - id: putty-pinch
   name: { en: Fingertip pinch with putty, ar: قرص المعجون بأطراف الأصابع }
   position: sitting
   equipment: [table, putty]
   aliases:
     en:
-      [
-        tip pinch,
-        pincer grip,
-        tripod pinch,
-        pinch strengthening,
-        theraputty pinch,
-        three jaw chuck,
-      ]
-    ar:
-      [
-        قرص الصلصال,
-        ضغط المعجونة,
-        قرص الطين,
-        تقوية مسكة الصوابع,
-        القبضة الملقطية,
-      ]
+      [tip pinch, pincer grip, tripod pinch, pinch strengthening, theraputty pinch, three jaw chuck]
+    ar: [قرص الصلصال, ضغط المعجونة, قرص الطين, تقوية مسكة الصوابع, القبضة الملقطية]
   steps:
     en:
       - Hold a small ball of putty between your thumb and fingertips.
@@ -731,23 +568,15 @@
     ar:
       - أمسك كرة صغيرة من المعجون بين إبهامك وأطراف أصابعك.
       - اضغط بالإبهام وأطراف الأصابع معًا مع إبقائها مقوّسة.
-      - أرخِ أصابعك وأعد تشكيل المعجون.
+      - أرخِ أصابعك وأعِد تشكيل المعجون.
 
 - id: putty-key-pinch
   name: { en: Key pinch with putty, ar: مسكة المفتاح بالمعجون }
   position: sitting
   equipment: [table, putty]
   aliases:
-    en:
-      [
-        lateral pinch,
-        key grip,
-        thumb press,
-        theraputty thumb strengthening,
-        thumb adduction,
-      ]
-    ar:
-      [القرصة الجانبية, ضغط الصلصال بالإبهام, كبس المعجونة, تقوية الصباع الكبير]
+    en: [lateral pinch, key grip, thumb press, theraputty thumb strengthening, thumb adduction]
+    ar: [القرصة الجانبية, ضغط الصلصال بالإبهام, كبس المعجونة, تقوية الصباع الكبير]
   steps:
     en:
       - Curl your fingers and place putty on the side of your index finger.
@@ -756,37 +585,26 @@
     ar:
       - اثنِ أصابعك وضع المعجون على جانب السبابة.
       - اضغط المعجون بإبهامك كأنك تمسك مفتاحًا.
-      - ارفع إبهامك وأعد تشكيل المعجون.
+      - ارفع إبهامك وأعِد تشكيل المعجون.
 
 - id: rubber-band-finger-extension
-  name:
-    { en: Finger opening with rubber band, ar: فتح الأصابع بالحلقة المطاطية }
+  name: { en: Finger opening with rubber band, ar: فتح الأصابع بالرباط المطاطي }
   position: sitting
   equipment: [table, rubber_band]
   aliases:
     en:
-      [
-        resisted finger extension,
-        elastic band finger spread,
-        finger extensor strengthening,
-        finger web,
-      ]
-    ar:
-      [
-        بسط الأصابع بمقاومة,
-        فتح الصوابع بالأستك,
-        فتح الأصابع بالمغيطة,
-        مطاطة الأصابع,
-      ]
+      [resisted finger extension, elastic band finger spread, finger extensor strengthening,
+       finger web]
+    ar: [بسط الأصابع بمقاومة, فتح الصوابع بالأستك, فتح الأصابع بالمغيطة, مطاطة الأصابع]
   steps:
     en:
       - Bring your fingertips and thumb together and loop a rubber band around them.
       - Open your fingers and thumb against the band.
       - Let them close slowly.
     ar:
-      - ضمّ أطراف أصابعك وإبهامك وضع حولها حلقة مطاطية.
-      - افتح أصابعك وإبهامك ضد مقاومة الحلقة.
-      - ضمّها ببطء.
+      - ضُمّ أطراف أصابعك وإبهامك وضع حولها رباطًا مطاطيًا.
+      - افتح أصابعك وإبهامك ضد مقاومة الرباط.
+      - ضُمّها ببطء.
 
 - id: median-nerve-glide
   name: { en: Median nerve glide, ar: انزلاق العصب المتوسط }
@@ -794,23 +612,17 @@
   equipment: []
   aliases:
     en:
-      [
-        median nerve flossing,
-        median nerve slider,
-        carpal tunnel nerve glide,
-        CTS exercise,
-        ULNT1,
-        neural mobilisation,
-      ]
+      [median nerve flossing, median nerve slider, carpal tunnel nerve glide, CTS exercise, ULNT1,
+       neural mobilisation]
     ar: [تحريك العصب الأوسط, تزليق العصب الناصف, تمرين النفق الرسغي, عصب الإيد]
   steps:
     en:
-      - Stand with your arm out to the side, elbow bent and palm facing up.
-      - Slowly straighten your elbow.
+      - Stand with your arm out to the side, elbow bent and palm facing your head.
+      - Slowly straighten your elbow, so your palm faces up.
       - Gently bend your wrist back so your fingers point toward the floor.
       - Relax your wrist and bend your elbow again.
     ar:
-      - قف وذراعك مرفوعة إلى الجانب والمرفق مثني وراحة يدك للأعلى.
-      - افرد مرفقك ببطء.
+      - قف وذراعك مرفوعة إلى الجانب والمرفق مثني وراحة يدك نحو رأسك.
+      - افرد مرفقك ببطء لتتجه راحة يدك للأعلى.
       - اثنِ رسغك للخلف برفق حتى تتجه أصابعك نحو الأرض.
       - أرخِ رسغك واثنِ مرفقك من جديد.

@@ -1,6 +1,7 @@
 import {
   ARM_AT_SIDE,
   CHAIR,
+  CUPPED_HAND,
   type Exercise,
   FLAT_HAND,
   HAND_ON_BELLY,
@@ -132,6 +133,48 @@ const EXERCISES: Exercise[] = [
           hand: FLAT_HAND,
         },
         spine: { ribExpansion: 0.016 },
+      },
+    ],
+  },
+  {
+    id: "supported-cough",
+    posture: SEATED,
+    camera: { yaw: -48, fit: UPPER_BODY, padding: 0.06 },
+    props: [
+      CHAIR,
+      {
+        type: "pillow",
+        position: { bone: "thoracic", offset: [0, 0.04, 0.11] },
+        pitch: 90,
+        width: 0.36,
+        depth: 0.28,
+        height: 0.09,
+      },
+    ],
+    timing: {
+      seconds: 0.5,
+      returnSeconds: 1.5,
+      holdSeconds: 0.8,
+      restSeconds: 1,
+    },
+    cues: [{ type: "breath", phase: "out" }],
+    keyframes: [
+      {
+        arms: {
+          relativeTo: "thoracic",
+          palm: [0.04, 0.09, 0.2],
+          normal: [0.1, 0, 1],
+          elbowToward: [1, -0.7, 0.3],
+          protraction: 0.03,
+          hand: CUPPED_HAND,
+        },
+        rightArm: { relativeTo: "thoracic", palm: [0.04, -0.03, 0.2] },
+      },
+      {
+        pelvis: { pitch: 6 },
+        spine: { flexion: 10 },
+        neck: { flexion: -6 },
+        face: { mouthOpening: 1 },
       },
     ],
   },

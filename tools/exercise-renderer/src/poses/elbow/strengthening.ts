@@ -134,26 +134,26 @@ const EXERCISES: Exercise[] = [
   {
     id: "lying-triceps-extension",
     posture: HOOK_LYING,
-    camera: { yaw: -78, pitch: 14 },
+    camera: { yaw: -156, pitch: 20 },
     props: [
       { ...SUPINE_MAT, position: [0, 0, -0.06], length: 1.72 },
       { type: "dumbbell", side: "right" },
     ],
     arrows: [
-      { landmark: "rightGrip", offset: [0, 0.04, -0.08], range: [0.2, 0.8] },
+      { landmark: "rightGrip", offset: [-0.24, 0, 0], range: [0.2, 0.8] },
     ],
     keyframes: [
       {
         rightArm: {
           flexion: 96,
-          abduction: 2,
+          abduction: 9,
           elbow: 3,
           pronation: 0,
           protraction: 0,
           hand: GRIPPING_HAND,
         },
       },
-      { rightArm: { elbow: 96 } },
+      { rightArm: { elbow: 120 } },
     ],
   },
   {

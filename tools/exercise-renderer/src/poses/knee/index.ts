@@ -1,3 +1,4 @@
+import { EXERCISES as HOPS } from "./hops";
 import { EXERCISES as LONG_SITTING } from "./long-sitting";
 import { EXERCISES as PRONE } from "./prone";
 import { EXERCISES as SEATED } from "./seated";
@@ -6,6 +7,7 @@ import { EXERCISES as STEP } from "./step";
 import { EXERCISES as SUPINE } from "./supine";
 
 const EXERCISES = [
+  ...HOPS,
   ...LONG_SITTING,
   ...PRONE,
   ...SEATED,

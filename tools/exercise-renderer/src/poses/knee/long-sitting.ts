@@ -1,11 +1,21 @@
 import {
   type Exercise,
   ISOMETRIC_TIMING,
+  type Keyframe,
   LONG_SITTING,
   LONG_SITTING_MAT,
+  createHand,
   extendPosture,
   solveContact,
 } from "../../authoring";
+
+const KNEECAP_HAND = createHand({ curl: [22, 22, 10], spread: 0 });
+
+/** Fingertips on both edges of the right kneecap, shifted by `x` and `z` metres. */
+const holdKneecap = (x: number, z: number): Keyframe => ({
+  leftArm: { palm: [x - 0.02, 0.235, z + 0.39], normal: [1, 0, 0] },
+  rightArm: { palm: [x - 0.18, 0.235, z + 0.39], normal: [-1, 0, 0] },
+});
 
 const EXERCISES: Exercise[] = [
   {
@@ -69,6 +79,47 @@ const EXERCISES: Exercise[] = [
         },
       },
     ],
+  },
+  {
+    id: "patellar-glide",
+    posture: extendPosture(LONG_SITTING, {
+      pelvis: { pitch: 2 },
+      spine: { flexion: 26 },
+      arms: {
+        fingers: [0, -1, 0.5],
+        elbowToward: [1, 0, -0.5],
+        protraction: 0.03,
+        hand: KNEECAP_HAND,
+      },
+      leftLeg: { abduction: 14 },
+    }),
+    camera: {
+      yaw: -24,
+      pitch: 32,
+      fit: ["leftElbow", "rightElbow", "rightHeel", "buttocks"],
+      padding: 0.06,
+    },
+    props: [LONG_SITTING_MAT],
+    timing: { playback: "cycle", seconds: 2.4 },
+    stills: [0, 1 / 6],
+    arrows: [
+      {
+        at: "rightKnee",
+        offset: [-0.13, 0.06, 0.13],
+        direction: [0.26, 0, 0],
+        isTwoWay: true,
+      },
+    ],
+    skippedChecks: ["visibleMotion"],
+    keyframes: [
+      holdKneecap(-0.015, 0),
+      holdKneecap(0.015, 0),
+      holdKneecap(0, 0),
+      holdKneecap(0, 0.018),
+      holdKneecap(0, -0.018),
+      holdKneecap(0, 0),
+      holdKneecap(-0.015, 0),
+    ].map((keyframe) => ({ ...keyframe, pauseSeconds: 0.3 })),
   },
 ];
 

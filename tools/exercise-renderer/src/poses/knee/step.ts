@@ -5,7 +5,12 @@ import {
   extendPosture,
   solveContact,
 } from "../../authoring";
-import { HAND_ON_WAIST, STEP_UP_KEYFRAMES } from "../leg-presets";
+import {
+  HAND_ON_WAIST,
+  STEP_UP_KEYFRAMES,
+  TOUCHING_WALL_ON_LEFT,
+  WALL_ON_LEFT,
+} from "../leg-presets";
 
 const EXERCISES: Exercise[] = [
   {
@@ -88,6 +93,31 @@ const EXERCISES: Exercise[] = [
         neck: { flexion: -12 },
         rightLeg: { flexion: solveContact("rightHeel", 74, 0.16) },
       },
+    ],
+  },
+  {
+    id: "step-knee-flexion-stretch",
+    posture: extendPosture(STANDING_PINNED, TOUCHING_WALL_ON_LEFT, {
+      leftArm: { palm: [0.52, 1.32, 0.42] },
+      rightArm: HAND_ON_WAIST,
+    }),
+    camera: { yaw: -68 },
+    props: [
+      { ...WALL_ON_LEFT, width: 1.4 },
+      { type: "step", position: [0, 0, 0.5], height: 0.3 },
+    ],
+    timing: STRETCH_TIMING,
+    cues: [{ type: "hold" }],
+    arrows: [
+      { at: "rightKnee", offset: [0, 0.02, 0.12], direction: [0, -0.04, 0.28] },
+    ],
+    keyframes: [
+      {
+        anchor: { position: [0, 0.92, 0.07] },
+        leftLeg: { pin: [0.105, 0, -0.08] },
+        rightLeg: { pin: [-0.105, 0.3, 0.42], toeOut: 2 },
+      },
+      { anchor: { position: [0, 0.84, 0.28] }, pelvis: { pitch: 8 } },
     ],
   },
 ];

@@ -49,7 +49,7 @@ const EXERCISES: Exercise[] = [
   {
     id: "tail-wag",
     posture: QUADRUPED,
-    camera: { yaw: -118, pitch: 52 },
+    camera: { yaw: -100, pitch: 74 },
     props: [QUADRUPED_MAT],
     timing: { playback: "alternate", seconds: 1.2 },
     arrows: [

@@ -162,6 +162,35 @@ const EXERCISES: Exercise[] = [
       },
     ],
   },
+  {
+    id: "gaze-stabilization-moving-target",
+    ...SITTING,
+    camera: { yaw: 0, pitch: 6, fit: FACE_AND_THUMB, padding: 0.07 },
+    cues: GAZE_AT_THUMB,
+    timing: { seconds: 1, holdSeconds: 0.1, restSeconds: 0.1 },
+    arrows: [
+      {
+        around: "crown",
+        axis: [0, 1, 0.3],
+        from: [-0.1, 0, 0.05],
+        degrees: 120,
+        offset: [0, 0.07, 0],
+      },
+      { at: "leftGrip", direction: [-0.26, 0, 0], offset: [-0.06, -0.06, 0] },
+    ],
+    keyframes: [
+      {
+        leftArm: raiseThumb(0.19, 0.54),
+        neck: { rotation: -16 },
+        face: { gazeLeft: 36 },
+      },
+      {
+        leftArm: raiseThumb(-0.17, 0.5),
+        neck: { rotation: 16 },
+        face: { gazeLeft: -36 },
+      },
+    ],
+  },
 ];
 
 export { EXERCISES };

@@ -55,8 +55,13 @@ const EXERCISES: Exercise[] = [
   {
     id: "dumbbell-scaption",
     posture: STANDING,
-    camera: { yaw: -12, pitch: 14, fit: UPPER_BODY, padding: 0.12 },
-    props: DUMBBELLS,
+    camera: { yaw: -22, pitch: 20 },
+    // From the front, arms in a V look like arms out to the sides. The lines show the angle.
+    props: [
+      ...DUMBBELLS,
+      { type: "floorLine", position: [0.42, 0, 0.28], yaw: 45, length: 0.7 },
+      { type: "floorLine", position: [-0.42, 0, 0.28], yaw: -45, length: 0.7 },
+    ],
     arrows: [
       { landmark: "leftGrip", range: [0.25, 0.95], offset: [0.08, 0, 0] },
       { landmark: "rightGrip", range: [0.25, 0.95], offset: [-0.09, 0, 0] },

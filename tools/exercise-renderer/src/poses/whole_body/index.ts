@@ -1,6 +1,7 @@
 import { EXERCISES as BED } from "./bed";
 import { EXERCISES as DYNAMIC_BALANCE } from "./dynamic-balance";
 import { EXERCISES as OBSTACLES } from "./obstacles";
+import { EXERCISES as REPOSITIONING } from "./repositioning";
 import { EXERCISES as SEATED } from "./seated";
 import { EXERCISES as STATIC_BALANCE } from "./static-balance";
 import { EXERCISES as TRANSFERS } from "./transfers";
@@ -11,6 +12,7 @@ const EXERCISES = [
   ...BED,
   ...DYNAMIC_BALANCE,
   ...OBSTACLES,
+  ...REPOSITIONING,
   ...SEATED,
   ...STATIC_BALANCE,
   ...TRANSFERS,

@@ -1,5 +1,21 @@
-import { type Exercise, type Prop, STANDING_PINNED } from "../../authoring";
+import {
+  type Exercise,
+  type Prop,
+  STANDING_PINNED,
+  extendPosture,
+} from "../../authoring";
 import { STEP_UP_KEYFRAMES, WALL_ON_LEFT } from "../leg-presets";
+
+const STAIRCASE: Prop[] = [
+  { type: "wall", position: [0.42, 0, 0.5], yaw: 90, width: 1.7, height: 2 },
+  ...[1, 2, 3].map((level): Prop => ({
+    type: "step",
+    position: [0.04, 0, 0.11 + 0.32 * level],
+    height: 0.16 * level,
+    depth: 0.32,
+  })),
+  { type: "rail", from: [0.34, 0.9, 0], to: [0.34, 1.5, 1.2], overhang: 0.05 },
+];
 
 const EXERCISES: Exercise[] = [
   {
@@ -61,27 +77,7 @@ const EXERCISES: Exercise[] = [
     camera: { yaw: -72 },
     timing: { playback: "restart", seconds: 2.4, holdSeconds: 0.8 },
     stills: [1 / 3, 1],
-    props: [
-      {
-        type: "wall",
-        position: [0.42, 0, 0.5],
-        yaw: 90,
-        width: 1.7,
-        height: 2,
-      },
-      ...[1, 2, 3].map((level): Prop => ({
-        type: "step",
-        position: [0.04, 0, 0.11 + 0.32 * level],
-        height: 0.16 * level,
-        depth: 0.32,
-      })),
-      {
-        type: "rail",
-        from: [0.34, 0.9, 0],
-        to: [0.34, 1.5, 1.2],
-        overhang: 0.05,
-      },
-    ],
+    props: STAIRCASE,
     arrows: [
       { at: "belly", offset: [-0.2, -0.3, 0.4], direction: [0, 0.2, 0.3] },
     ],
@@ -94,6 +90,47 @@ const EXERCISES: Exercise[] = [
         },
       },
       ...STEP_UP_KEYFRAMES,
+    ],
+  },
+  {
+    id: "stair-descent",
+    posture: extendPosture(STANDING_PINNED, { pelvis: { yaw: 180 } }),
+    camera: { yaw: -108 },
+    timing: { playback: "restart", seconds: 2.4, holdSeconds: 0.8 },
+    stills: [0, 0.5],
+    props: STAIRCASE,
+    arrows: [
+      { at: "belly", offset: [-0.2, -0.4, -0.2], direction: [0, -0.2, -0.3] },
+    ],
+    keyframes: [
+      {
+        anchor: { position: [0, 1.08, 0.47] },
+        leftLeg: { pin: [-0.105, 0.16, 0.49] },
+        rightLeg: { pin: [0.105, 0.16, 0.49] },
+        rightArm: {
+          grasp: [0.34, 1.02, 0.24],
+          thumbToward: [0, -0.45, -0.9],
+          elbowToward: [0.2, -0.5, -1],
+        },
+      },
+      {
+        anchor: { position: [0.04, 1.04, 0.42] },
+        leftLeg: { pin: [-0.105, 0.17, 0.17], arc: 0.04 },
+      },
+      {
+        anchor: { position: [0, 0.91, 0.26] },
+        leftLeg: { pin: [-0.105, 0, 0.13] },
+        rightLeg: { heelLift: 28 },
+        pauseSeconds: 0.2,
+      },
+      {
+        anchor: { position: [-0.04, 0.92, 0.15] },
+        rightLeg: { pin: [0.105, 0.16, 0.17], heelLift: 10, arc: 0.04 },
+      },
+      {
+        anchor: { position: [0, 0.92, 0.11] },
+        rightLeg: { pin: [0.105, 0, 0.13], heelLift: 0 },
+      },
     ],
   },
 ];

@@ -4,7 +4,9 @@ import {
   FLAT_HAND,
   HAND_ON_THIGH,
   SEATED,
+  UPPER_BODY,
   claspHands,
+  createGrip,
 } from "../../authoring";
 
 const EXERCISES: Exercise[] = [
@@ -76,6 +78,33 @@ const EXERCISES: Exercise[] = [
           ...HAND_ON_THIGH,
           palm: [0.03, -0.34, 0.068],
           elbowToward: [1, -0.5, -0.3],
+        },
+      },
+    ],
+  },
+  {
+    id: "hand-to-mouth",
+    posture: SEATED,
+    camera: { yaw: -56, fit: UPPER_BODY, padding: 0.08 },
+    props: [CHAIR, { type: "table", position: [0, 0, 0.5] }],
+    timing: { seconds: 1.8 },
+    arrows: [
+      { landmark: "rightGrip", offset: [0, 0.05, 0.1], range: [0.1, 0.85] },
+    ],
+    keyframes: [
+      {
+        rightArm: {
+          grasp: [-0.16, 0.77, 0.42],
+          thumbToward: [0, 1, 0],
+          elbowToward: [0.5, -1, 0],
+          hand: createGrip(0.45),
+        },
+      },
+      {
+        rightArm: {
+          grasp: [-0.02, 1.1, 0.16],
+          thumbToward: [0.3, 0.7, -0.6],
+          arc: 0.05,
         },
       },
     ],

@@ -55,7 +55,11 @@ const EXERCISES: Exercise[] = [
   {
     id: "semi-tandem-stand",
     ...BALANCE_HOLD,
-    camera: { yaw: -34, pitch: 22 },
+    camera: {
+      yaw: -62,
+      pitch: 30,
+      fit: ["belly", "leftPalm", "rightHeel", "rightToe"],
+    },
     arrows: [
       { at: "rightToe", offset: [-0.06, 0, 0.04], direction: [0.1, 0, 0.24] },
     ],

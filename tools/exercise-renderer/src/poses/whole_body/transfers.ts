@@ -62,7 +62,7 @@ const EXERCISES: Exercise[] = [
     posture: STANDING_PINNED,
     camera: { yaw: -84 },
     timing: { playback: "restart", seconds: 3.6 },
-    stills: [0.4, 0.8],
+    stills: [0.4, 1],
     props: [
       { type: "mat", position: [0, 0, 0.2], length: 1.8, width: 0.8 },
       { type: "chair", position: [0, 0, 0.74], yaw: 180 },

@@ -121,7 +121,11 @@ const EXERCISES: Exercise[] = [
   {
     id: "heel-walk",
     posture: extendPosture(WALKING, { legs: { toeLift: 23 } }),
-    camera: { yaw: -80, pitch: 5 },
+    camera: {
+      yaw: -80,
+      pitch: 5,
+      fit: ["pelvis", "leftHeel", "rightHeel", "leftToe", "rightToe"],
+    },
     props: [CORRIDOR_WALL],
     timing: WALK_TIMING,
     arrows: [FORWARD_ARROW],

@@ -164,6 +164,37 @@ const EXERCISES: Exercise[] = [
       { rightArm: { wristExtension: 65 } },
     ],
   },
+  {
+    id: "reverse-prayer-stretch",
+    posture: SEATED,
+    camera: { yaw: -10, fit: UPPER_BODY, padding: 0.04 },
+    props: [CHAIR],
+    timing: STRETCH_TIMING,
+    cues: [{ type: "hold" }],
+    arrows: [
+      { at: "leftElbow", direction: [0, -0.13, 0], offset: [0, -0.08, 0] },
+      { at: "rightElbow", direction: [0, -0.13, 0], offset: [0, -0.08, 0] },
+    ],
+    keyframes: [
+      {
+        arms: {
+          relativeTo: "chest",
+          palm: [0.031, -0.06, 0.29],
+          normal: [-1, 0, 0],
+          fingers: [0, -1, 0.3],
+          elbowToward: [1, 0.5, 0],
+          hand: createHand({ spread: 0, thumb: "beside" }),
+        },
+      },
+      {
+        arms: {
+          relativeTo: "chest",
+          palm: [0.031, -0.06, 0.29],
+          elbowToward: [1, 0.03, 0],
+        },
+      },
+    ],
+  },
 ];
 
 export { EXERCISES };
