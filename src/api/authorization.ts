@@ -55,15 +55,21 @@ async function getUnexpiredTokens(): Promise<TokenPair> {
   return remainingMs > EXPIRY_MARGIN_MS ? tokens : refreshTokens(tokens);
 }
 
-/** Calls `send` with an access token, and once more with a refreshed one after a 401. */
+/**
+ * Calls `send` with an access token, and once more with a refreshed one after a 401. Rejects if the
+ * user has signed out meanwhile, so that no caller continues inside the next user's account.
+ */
 async function sendWithAccessToken<Result extends { status: number }>(
   send: (accessToken: string) => Promise<Result>
 ): Promise<Result> {
   const tokens = await getUnexpiredTokens();
-  const result = await send(tokens.access);
-  if (result.status !== 401) return result;
-  const refreshedTokens = await refreshTokens(tokens);
-  return send(refreshedTokens.access);
+  let result = await send(tokens.access);
+  if (result.status === 401) {
+    const refreshedTokens = await refreshTokens(tokens);
+    result = await send(refreshedTokens.access);
+  }
+  requireTokens(decodeClaims(tokens).sub);
+  return result;
 }
 
 /**

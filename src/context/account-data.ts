@@ -6,9 +6,12 @@ import {
 import { Image } from "expo-image";
 
 import { createQueryClient, shouldPersistQuery } from "@/api/query-client";
+import { decodeClaims, getTokens } from "@/api/tokens";
 import {
   closeDatabase,
   deleteDatabase,
+  getDatabase,
+  isDatabaseOpen,
   openDatabase,
 } from "@/db/account-database";
 import {
@@ -21,6 +24,8 @@ import { reportError } from "@/device/error-reporting";
 import { getDevice } from "@/device/services";
 
 import { reloadAccountStores } from "./account-store";
+import { resolveConfirmation } from "./dialog-store";
+import { dismissToast } from "./toast-store";
 
 /** The local data of the signed-in user. */
 type Account = {
@@ -58,6 +63,13 @@ async function openAccount(userId: string): Promise<Account> {
   return { userId, database, queryClient, stopPersisting };
 }
 
+/** Whether both the current tokens and the open database are those of `account`. */
+function isAccountOpen({ userId, database }: Account): boolean {
+  const tokens = getTokens();
+  const hasOwnTokens = tokens !== null && decodeClaims(tokens).sub === userId;
+  return hasOwnTokens && isDatabaseOpen() && getDatabase() === database;
+}
+
 /** Removes the health content that lives outside the database: files and reminders. */
 async function clearDeviceContent(userId: string): Promise<void> {
   const { fileStorage, notificationScheduler } = getDevice();
@@ -76,12 +88,17 @@ async function closeAccount({
   queryClient,
   stopPersisting,
 }: Account): Promise<void> {
+  // Both are shown above the sign-in gate, and may name a patient or edit an account store.
+  dismissToast();
+  resolveConfirmation(false);
+
   stopPersisting();
   queryClient.clear();
   deleteCachedQueries(database);
   await closeDatabase();
   reloadAccountStores();
-  await clearDeviceContent(userId);
+  // A failure here must not keep the caller from deleting the database.
+  await clearDeviceContent(userId).catch(reportError);
 }
 
 /** Removes everything that a closed account left on the phone. */
@@ -91,4 +108,10 @@ async function deleteAccountData(userId: string): Promise<void> {
 }
 
 export type { Account };
-export { clearDeviceContent, closeAccount, deleteAccountData, openAccount };
+export {
+  clearDeviceContent,
+  closeAccount,
+  deleteAccountData,
+  isAccountOpen,
+  openAccount,
+};

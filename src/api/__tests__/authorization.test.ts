@@ -120,6 +120,18 @@ it("never repeats a request as the next user", async () => {
   expect(requests).toHaveLength(1);
 });
 
+it("rejects a response that arrives after its user has signed out", async () => {
+  mockRoute("GET /unread-count", async () => {
+    await authActions.signOut("requested");
+    await signIn(buildPatientUser());
+    return { unreadCount: 2 };
+  });
+
+  await expect(fetchUnreadCount()).rejects.toMatchObject({
+    code: "not_authenticated",
+  });
+});
+
 it("uses the replacement tokens for a request that a password change revoked", async () => {
   mockRoute("POST /auth/refresh", buildTokens(THERAPIST_ID));
   let pendingRequest;

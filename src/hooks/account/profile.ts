@@ -25,7 +25,11 @@ function useSaveProfile(): UseMutationResult<
           body: { ...profile, language: getLanguage() },
         })
       ),
-    onSuccess: (user) => queryClient.setQueryData(queryKeys.me, user),
+    onSuccess: (user) => {
+      queryClient.setQueryData(queryKeys.me, user);
+      // A clinic code adds the clinic's exercises to a catalog that is already prefetched.
+      void queryClient.invalidateQueries({ queryKey: queryKeys.exercises });
+    },
   });
 }
 

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 
 import { LIMITS } from "@/constants/limits";
 import { useAccount } from "@/context/account-context";
+import { type Account, isAccountOpen } from "@/context/account-data";
 import {
   getMessageDraft,
   type MessageDraft,
@@ -30,17 +31,6 @@ type Composer = MessageDraft & {
   sendDraft: () => void;
 };
 
-/** Copies the image out of the picker's cache, which the system may empty before it is sent. */
-async function storeAttachment(
-  userId: string,
-  pickedUri: string
-): Promise<LocalAttachment> {
-  const { uri, width, height } = await compressImage(pickedUri);
-  const path = `${getAccountDirectory(userId, "outbox")}/${randomUUID()}.jpg`;
-  await getDevice().fileStorage.copyFile(uri, path);
-  return { path, width, height };
-}
-
 function replaceAttachment(
   patientId: string,
   attachment: LocalAttachment | null
@@ -49,6 +39,22 @@ function replaceAttachment(
   messageDraftActions.updateDraft(patientId, { attachment });
   if (previousPath)
     getDevice().fileStorage.deleteFile(previousPath).catch(reportError);
+}
+
+/** Copies the image out of the picker's cache, which the system may empty before it is sent. */
+async function storeAttachment(
+  account: Account,
+  patientId: string,
+  pickedUri: string
+): Promise<void> {
+  const { fileStorage } = getDevice();
+  const { uri, width, height } = await compressImage(pickedUri);
+  const path = `${getAccountDirectory(account.userId, "outbox")}/${randomUUID()}.jpg`;
+  await fileStorage.copyFile(uri, path);
+
+  // After a sign-out, the draft store belongs to the next user.
+  if (!isAccountOpen(account)) return fileStorage.deleteFile(path);
+  replaceAttachment(patientId, { path, width, height });
 }
 
 function hasContent({ body, attachment }: MessageDraft): boolean {
@@ -64,11 +70,7 @@ function useComposer(patientId: string): Composer {
   const { mutate: attachImage, isPending: isAttaching } = useMutation({
     async mutationFn(source: PickRequest["source"]) {
       const [image] = await pickMedia({ kind: "image", source });
-      if (image)
-        replaceAttachment(
-          patientId,
-          await storeAttachment(account.userId, image.uri)
-        );
+      if (image) await storeAttachment(account, patientId, image.uri);
     },
     onError: () =>
       showToast({

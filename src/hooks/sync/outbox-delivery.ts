@@ -9,15 +9,13 @@ import {
   NetworkError,
 } from "@/api/errors";
 import { queryKeys } from "@/api/query-keys";
-import { decodeClaims, getTokens } from "@/api/tokens";
 import { useAccount } from "@/context/account-context";
-import type { Account } from "@/context/account-data";
+import { type Account, isAccountOpen } from "@/context/account-data";
 import {
   DEFERRED_ERROR_CODE,
   getOutbox,
   getOutboxStore,
 } from "@/context/outbox-store";
-import { getDatabase, isDatabaseOpen } from "@/db/account-database";
 import type { OutboxEntry } from "@/db/schema/outbox-entries";
 import { reportError } from "@/device/error-reporting";
 import { getBackoffMs } from "@/utils/backoff";
@@ -33,13 +31,6 @@ function isEntryFailure(error: unknown): boolean {
   return error instanceof ApiError ?
       error.status >= 500
     : !(error instanceof NetworkError);
-}
-
-/** Whether both the current tokens and the open database are those of `account`. */
-function isAccountOpen({ userId, database }: Account): boolean {
-  const tokens = getTokens();
-  const hasOwnTokens = tokens !== null && decodeClaims(tokens).sub === userId;
-  return hasOwnTokens && isDatabaseOpen() && getDatabase() === database;
 }
 
 /**

@@ -1,8 +1,8 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
 import { fillField, pressButton } from "@test/controls";
 import { buildTherapistUser } from "@test/factories";
-import { buildErrorResponse, mockRoute } from "@test/mock-server";
+import { buildErrorResponse, buildPage, mockRoute } from "@test/mock-server";
 import { renderApp } from "@test/render-app";
 
 const user = buildTherapistUser({
@@ -76,4 +76,15 @@ it("does not send a clinic code that is no longer shown", async () => {
     clinicName: "Harbour Physio",
     clinicCode: "",
   });
+});
+
+it("fetches the library again after joining a clinic", async () => {
+  const requests = mockRoute("GET /exercise-catalog", buildPage([]));
+  mockRoute("PUT /me/profile", buildTherapistUser());
+  await fillProfileWithClinicCode();
+  await pressButton("Continue");
+
+  await fireEventAsync.press(await screen.findByLabelText("Library"));
+
+  await waitFor(() => expect(requests).toHaveLength(2));
 });
