@@ -1,3 +1,4 @@
+import type { Schemas } from "@/api/types";
 import type { Language } from "@/i18n/language";
 
 type BilingualValue = { en: string; ar?: string | null };
@@ -20,6 +21,17 @@ function pickTranslation(
   return { text: en, language: "en", isFallback: language === "ar" };
 }
 
+/** Unlike its name, the instructions of a custom exercise may exist in Arabic only. */
+function pickInstructions(
+  {
+    instructionsEn: en,
+    instructionsAr: ar,
+  }: Pick<Schemas["Exercise"], "instructionsEn" | "instructionsAr">,
+  language: Language
+): Translation {
+  return pickTranslation({ en, ar }, en ? language : "ar");
+}
+
 /** Splits instructions into one step per line, without typed numbers or bullets. */
 function splitSteps(instructions: string): string[] {
   return instructions
@@ -30,5 +42,5 @@ function splitSteps(instructions: string): string[] {
     .filter((step) => step !== "");
 }
 
-export { pickTranslation, splitSteps };
+export { pickInstructions, pickTranslation, splitSteps };
 export type { BilingualValue };

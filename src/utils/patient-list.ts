@@ -3,8 +3,7 @@ import { i18n } from "@/i18n";
 import { formatDate } from "@/i18n/format";
 import type { Language } from "@/i18n/language";
 import type { PatientDetailTab } from "@/navigation/routes";
-
-import { normalizeSearchText } from "./search-normalization";
+import { searchByName } from "@/utils/name-search";
 
 type PatientSummary = Schemas["PatientSummary"];
 
@@ -24,19 +23,6 @@ function filterPatients(
   );
 }
 
-/** Returns the patients whose name contains every word of `searchText`, in any order. */
-function searchPatients(
-  patients: PatientSummary[],
-  searchText: string
-): PatientSummary[] {
-  const words = normalizeSearchText(searchText).split(" ");
-  return patients.filter(({ name }) => {
-    // A name such as عبد الله is written both with and without its space.
-    const joinedName = normalizeSearchText(name).replaceAll(" ", "");
-    return words.every((word) => joinedName.includes(word));
-  });
-}
-
 /** Puts the highest pain first and then unread messages. Ties keep their order. */
 function sortByUrgency(patients: PatientSummary[]): PatientSummary[] {
   return [...patients].sort(
@@ -53,7 +39,11 @@ function buildPatientSections(
   searchText: string
 ): PatientSection[] {
   const matches = sortByUrgency(
-    searchPatients(filterPatients(patients, filter), searchText)
+    searchByName(
+      filterPatients(patients, filter),
+      searchText,
+      ({ name }) => name
+    )
   );
   const patientsToReview = filterPatients(matches, "toReview");
   const sections: PatientSection[] =

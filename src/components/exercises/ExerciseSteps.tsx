@@ -9,7 +9,7 @@ import { UserText } from "@/components/ui/UserText";
 import { maxFontScales, radius, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/theme/styles";
 import { useLanguage, type Language } from "@/i18n/language";
-import { pickTranslation, splitSteps } from "@/utils/bilingual";
+import { pickInstructions, splitSteps } from "@/utils/bilingual";
 
 type ExerciseStepsProps = {
   exercise: Pick<Schemas["Exercise"], "instructionsEn" | "instructionsAr">;
@@ -25,12 +25,7 @@ function ExerciseSteps({
   const { t } = useTranslation();
   const styles = useStyles();
   const appLanguage = useLanguage();
-  const { instructionsEn: en, instructionsAr: ar } = exercise;
-  // Unlike the name, the steps of a custom exercise may exist in Arabic only.
-  const translation = pickTranslation(
-    { en, ar },
-    en ? (language ?? appLanguage) : "ar"
-  );
+  const translation = pickInstructions(exercise, language ?? appLanguage);
   const steps = splitSteps(translation.text);
   const isReversed = translation.language !== appLanguage;
 

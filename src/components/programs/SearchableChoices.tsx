@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { SearchField } from "@/components/ui/SearchField";
-import { normalizeSearchText } from "@/utils/search-normalization";
+import { searchByName } from "@/utils/name-search";
 
 type SearchableChoicesProps<Choice> = {
   choices: Choice[];
@@ -23,10 +23,7 @@ function SearchableChoices<Choice>({
   children,
 }: SearchableChoicesProps<Choice>): ReactElement {
   const [query, setQuery] = useState("");
-  const normalizedQuery = normalizeSearchText(query);
-  const matches = choices.filter((choice) =>
-    normalizeSearchText(getName(choice)).includes(normalizedQuery)
-  );
+  const matches = searchByName(choices, query, getName);
 
   return (
     <>

@@ -1,6 +1,6 @@
 import type { Schemas } from "@/api/types";
 import { getDirection, type Language } from "@/i18n/language";
-import { pickTranslation, splitSteps } from "@/utils/bilingual";
+import { pickInstructions, splitSteps } from "@/utils/bilingual";
 import { formatDosage } from "@/utils/dosage";
 import { formatSideAndDays } from "@/utils/program-text";
 import { getTextDirection } from "@/utils/text-direction";
@@ -51,14 +51,8 @@ function renderDosage(item: ProgramItem, language: Language): Html {
   `;
 }
 
-function renderSteps(
-  { instructionsEn, instructionsAr }: Exercise,
-  language: Language
-): Html {
-  const translation = pickTranslation(
-    { en: instructionsEn, ar: instructionsAr },
-    language
-  );
+function renderSteps(exercise: Exercise, language: Language): Html {
+  const translation = pickInstructions(exercise, language);
   const direction = getTextDirection(
     translation.text,
     getDirection(translation.language)

@@ -1,7 +1,11 @@
 import type { Schemas } from "@/api/types";
 import { i18n } from "@/i18n";
 import type { Language } from "@/i18n/language";
-import { pickTranslation, splitSteps } from "@/utils/bilingual";
+import {
+  pickInstructions,
+  pickTranslation,
+  splitSteps,
+} from "@/utils/bilingual";
 import { formatDosage, formatSide } from "@/utils/dosage";
 
 import {
@@ -77,10 +81,7 @@ function buildStepUtterances(
   exercise: Schemas["Exercise"],
   language: Language
 ): Utterance[] {
-  const instructions = pickTranslation(
-    { en: exercise.instructionsEn, ar: exercise.instructionsAr },
-    language
-  );
+  const instructions = pickInstructions(exercise, language);
   return splitSteps(instructions.text).map((text) => ({
     text,
     language: instructions.language,

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { pressButton } from "@test/controls";
+import { fillField, pressButton } from "@test/controls";
 import {
   buildExercise,
   buildProfile,
@@ -9,6 +9,7 @@ import {
 } from "@test/factories";
 import { buildErrorResponse, buildPage, mockRoute } from "@test/mock-server";
 import { buildTemplate } from "@test/program-factories";
+import { buildPatientSummary } from "@test/progress-factories";
 import { renderApp } from "@test/render-app";
 
 const admin = buildTherapistUser({
@@ -29,6 +30,20 @@ it("explains how to make a template when there is none", async () => {
   expect(
     await screen.findByText(/choose “Save as template”/)
   ).toBeOnTheScreen();
+});
+
+it("finds a patient for a template by family name first", async () => {
+  const names = ["Amal", "Ben", "Layla", "Omar", "Tom", "Sam Test"];
+  mockRoute(
+    "GET /patient-summaries",
+    buildPage(names.map((name) => buildPatientSummary({ name })))
+  );
+  await openTemplate();
+  await pressButton("Use for a patient");
+
+  await fillField("Search patients", "test sam");
+
+  expect(screen.getByRole("button", { name: /Sam Test/ })).toBeOnTheScreen();
 });
 
 it("renames a template", async () => {

@@ -89,6 +89,12 @@ it.each(["Lift your hips.", "ارفع حوضك.", "Left side", "الجانب ا�
   }
 );
 
+it("prints Arabic-only steps in an English document", () => {
+  const exercise = buildExercise({ instructionsEn: "" });
+
+  expect(buildHtml({ item: { exercise } })).toContain("ارفع حوضك.");
+});
+
 it("has one checkbox for each round of each scheduled day", () => {
   const html = buildHtml({
     item: { perDay: 2, daysOfWeek: [1, 3, 5] },

@@ -43,3 +43,14 @@ it("builds one utterance for each step", () => {
     { text: "ارفع حوضك.", language: "ar" },
   ]);
 });
+
+it("gives Arabic-only steps to the Arabic voice in the English app", () => {
+  const exercise = buildExercise({
+    instructionsEn: "",
+    instructionsAr: "ارفع حوضك.",
+  });
+
+  expect(buildStepUtterances(exercise, "en")).toEqual([
+    { text: "ارفع حوضك.", language: "ar" },
+  ]);
+});
