@@ -37,4 +37,13 @@ function useConnectionStatus(): ConnectionStatus {
   return useConnectionStore(selectStatus);
 }
 
-export { setHasNetwork, setIsServerReachable, useConnectionStatus };
+function useIsOnline(): boolean {
+  return useConnectionStatus() === "online";
+}
+
+export {
+  setHasNetwork,
+  setIsServerReachable,
+  useConnectionStatus,
+  useIsOnline,
+};

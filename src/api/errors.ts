@@ -28,6 +28,11 @@ class ApiError extends Error {
   }
 }
 
+/** Whether `error` is a failed request, as opposed to a defect of the app. */
+function isRequestError(error: unknown): boolean {
+  return error instanceof ApiError || error instanceof NetworkError;
+}
+
 function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
@@ -68,6 +73,7 @@ export {
   getErrorMessage,
   hasErrorCode,
   isRefusal,
+  isRequestError,
   NetworkError,
   translateErrorCode,
 };

@@ -16,6 +16,11 @@ function getNextOffset(page: Page<unknown>): number | undefined {
   return offset === undefined ? undefined : Number(offset);
 }
 
+/** Returns the rows of every loaded page of an infinite query. */
+function flattenPages<Row>({ pages }: { pages: Page<Row>[] }): Row[] {
+  return pages.flatMap(({ results }) => results);
+}
+
 /** Returns the rows of every page of an offset-paginated list. */
 async function fetchAllPages<Row>(
   fetchPage: (offset: number) => Promise<Page<Row>>
@@ -44,4 +49,10 @@ async function fetchAllCursorPages<Row>(
   return rows;
 }
 
-export { fetchAllCursorPages, fetchAllPages, getNextCursor, getNextOffset };
+export {
+  fetchAllCursorPages,
+  fetchAllPages,
+  flattenPages,
+  getNextCursor,
+  getNextOffset,
+};

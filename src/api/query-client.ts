@@ -7,7 +7,7 @@ import {
 
 import { reportError } from "@/device/error-reporting";
 
-import { ApiError, hasErrorCode, isRefusal, NetworkError } from "./errors";
+import { hasErrorCode, isRefusal, isRequestError } from "./errors";
 import { queryKeys } from "./query-keys";
 
 const STALE_TIME_MS = 10_000;
@@ -31,8 +31,7 @@ function createQueryClient(): QueryClient {
     if (hasErrorCode(error, "access_ended")) {
       void queryClient.invalidateQueries({ queryKey: queryKeys.me });
     }
-    if (!(error instanceof ApiError || error instanceof NetworkError))
-      reportError(error);
+    if (!isRequestError(error)) reportError(error);
   }
 
   const queryClient: QueryClient = new QueryClient({

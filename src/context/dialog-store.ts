@@ -17,13 +17,13 @@ type Confirmation = ConfirmationOptions & {
 
 type DialogState = { confirmation: Confirmation | null };
 
-const initialState: DialogState = { confirmation: null };
+const INITIAL_STATE: DialogState = { confirmation: null };
 
-const useDialogStore = create<DialogState>(() => initialState);
+const useDialogStore = create<DialogState>(() => INITIAL_STATE);
 
 function resolveConfirmation(isConfirmed: boolean): void {
   const { confirmation } = useDialogStore.getState();
-  useDialogStore.setState(initialState);
+  useDialogStore.setState(INITIAL_STATE);
   confirmation?.resolve(isConfirmed);
 }
 

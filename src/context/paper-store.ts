@@ -14,14 +14,12 @@ const usePaperStore = createAccountStore<PaperState>("paper", (set) => ({
   actions: { setPaper: (paper) => set({ paper }) },
 }));
 
+const paperActions = usePaperStore.getState().actions;
+
 /** Returns the paper that the user last chose, or else the one of the phone's region. */
 function usePaper(): Paper {
   const paper = usePaperStore((state) => state.paper);
   return paper ?? getDefaultPaper(getLocales()[0].regionCode);
 }
 
-function usePaperActions(): PaperState["actions"] {
-  return usePaperStore((state) => state.actions);
-}
-
-export { usePaper, usePaperActions };
+export { paperActions, usePaper };

@@ -9,9 +9,9 @@ type Toast = {
 
 type ToastState = { toast: Toast | null };
 
-const initialState: ToastState = { toast: null };
+const INITIAL_STATE: ToastState = { toast: null };
 
-const useToastStore = create<ToastState>(() => initialState);
+const useToastStore = create<ToastState>(() => INITIAL_STATE);
 
 /** Shows `toast` in place of the current one. */
 function showToast(toast: Toast): void {
@@ -19,7 +19,7 @@ function showToast(toast: Toast): void {
 }
 
 function dismissToast(): void {
-  useToastStore.setState(initialState);
+  useToastStore.setState(INITIAL_STATE);
 }
 
 function useToast(): Toast | null {

@@ -7,6 +7,9 @@ import { parseISO } from "date-fns/parseISO";
 /** A Gregorian date as `YYYY-MM-DD`. String order is chronological order. */
 type CalendarDate = string;
 
+const DAYS_PER_WEEK = 7;
+const ALL_DAYS_OF_WEEK = [0, 1, 2, 3, 4, 5, 6];
+
 /** Returns the date that `instant` falls on in the device's time zone. */
 function toCalendarDate(instant: Date): CalendarDate {
   return format(instant, "yyyy-MM-dd");
@@ -40,7 +43,9 @@ function getDayOfWeek(date: CalendarDate): number {
 
 export {
   addCalendarDays,
+  ALL_DAYS_OF_WEEK,
   countDaysBetween,
+  DAYS_PER_WEEK,
   getDayOfWeek,
   getToday,
   parseCalendarDate,

@@ -1,11 +1,11 @@
 import { i18n } from "@/i18n";
 import { formatList, formatWeekday } from "@/i18n/format";
 import type { Language } from "@/i18n/language";
+import { DAYS_PER_WEEK } from "@/utils/calendar-date";
 
 type Dosage = { sets: number; reps: number; holdSec: number; perDay: number };
 type Side = "left" | "right" | "both" | "none" | "one_side";
 
-const DAYS_PER_WEEK = 7;
 const MIN_DAY_RANGE_LENGTH = 4;
 const ESTIMATED_REP_SECONDS = 3;
 const ESTIMATED_REST_SECONDS = 20;

@@ -65,7 +65,6 @@ export {
   emailSchema,
   nameSchema,
   newPasswordSchema,
-  normalizeCode,
   normalizeIdentifier,
   optionalCodeSchema,
   optionalEmailSchema,

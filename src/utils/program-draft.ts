@@ -3,7 +3,7 @@ import { randomUUID } from "expo-crypto";
 import type { Schemas } from "@/api/types";
 import type { DOSAGE_RANGES } from "@/constants/limits";
 
-import type { CalendarDate } from "./calendar-date";
+import { ALL_DAYS_OF_WEEK, type CalendarDate } from "./calendar-date";
 
 type DosageField = keyof typeof DOSAGE_RANGES;
 type Dosage = Omit<Schemas["ExerciseDosage"], "exerciseId">;
@@ -40,8 +40,6 @@ type ProgramDraft = {
   endDate: CalendarDate | null;
   items: DraftItem[];
 };
-
-const ALL_DAYS_OF_WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 const INITIAL_DOSAGE: Dosage = {
   sets: 3,
@@ -169,7 +167,6 @@ function getStartDate(draft: ProgramDraft, today: CalendarDate): CalendarDate {
 }
 
 export {
-  ALL_DAYS_OF_WEEK,
   createBlankDraft,
   createCopyDraft,
   createDraftItem,

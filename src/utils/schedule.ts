@@ -3,12 +3,11 @@ import type { Schemas } from "@/api/types";
 import {
   addCalendarDays,
   type CalendarDate,
+  DAYS_PER_WEEK,
   getDayOfWeek,
 } from "./calendar-date";
 
 type Program = Schemas["Program"];
-
-const DAYS_PER_WEEK = 7;
 
 function isWithinProgram(
   { startDate, endDate }: Program,

@@ -10,8 +10,8 @@ import { maxFontScales, radius, sizes, spacing } from "@/constants/theme";
 import { createStyles } from "@/hooks/theme/styles";
 import { formatWeekday } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
+import { ALL_DAYS_OF_WEEK } from "@/utils/calendar-date";
 import { formatDaysOfWeek } from "@/utils/dosage";
-import { ALL_DAYS_OF_WEEK } from "@/utils/program-draft";
 
 type DaysOfWeekPickerProps = {
   value: number[];
@@ -47,25 +47,27 @@ function DaysOfWeekPicker({
               role="checkbox"
               aria-label={formatWeekday(day, language, "long")}
               aria-checked={isChecked}
-              hitSlop={spacing.xs / 2}
+
               onPress={() => toggleDay(day)}
-              style={[styles.day, isChecked && styles.checkedDay]}
+              style={styles.touchTarget}
             >
-              <AppText
-                variant="caption"
-                weight="medium"
-                color={color}
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                maxFontSizeMultiplier={maxFontScales.compact}
-              >
-                {formatWeekday(day, language)}
-              </AppText>
-              <Icon
-                name={isChecked ? "check" : "minus"}
-                size={11}
-                color={color}
-              />
+              <View style={[styles.day, isChecked && styles.checkedDay]}>
+                <AppText
+                  variant="caption"
+                  weight="medium"
+                  color={color}
+                  numberOfLines={1}
+                  adjustsFontSizeToFit
+                  maxFontSizeMultiplier={maxFontScales.compact}
+                >
+                  {formatWeekday(day, language)}
+                </AppText>
+                <Icon
+                  name={isChecked ? "check" : "minus"}
+                  size={11}
+                  color={color}
+                />
+              </View>
             </SpringPressable>
           );
         })}
@@ -84,9 +86,16 @@ function DaysOfWeekPicker({
 }
 
 const useStyles = createStyles((colors) => ({
-  days: { flexDirection: "row", gap: spacing.xs, marginBottom: spacing.xs },
+  days: {
+    flexDirection: "row",
+    alignSelf: "center",
+    width: "100%",
+    // On a narrow screen, the row extends into the gutters.
+    minWidth: ALL_DAYS_OF_WEEK.length * sizes.touchTarget,
+    marginBottom: spacing.xs,
+  },
+  touchTarget: { flex: 1, paddingHorizontal: spacing.xs / 2 },
   day: {
-    flex: 1,
     alignItems: "center",
     justifyContent: "center",
     gap: 2,

@@ -7,7 +7,11 @@ import { OptionSheet } from "@/components/ui/OptionSheet";
 import { draftActions } from "@/context/program-draft-store";
 import { formatDate } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
-import { addCalendarDays, type CalendarDate } from "@/utils/calendar-date";
+import {
+  addCalendarDays,
+  type CalendarDate,
+  DAYS_PER_WEEK,
+} from "@/utils/calendar-date";
 
 type EndDateChipProps = {
   startDate: CalendarDate;
@@ -31,7 +35,7 @@ function EndDateChip({
   // The presets of a program that has already started extend it from today.
   const firstDate = startDate > today ? startDate : today;
   const presets = PRESET_WEEK_COUNTS.map((weekCount) => {
-    const lastDate = addCalendarDays(firstDate, weekCount * 7 - 1);
+    const lastDate = addCalendarDays(firstDate, weekCount * DAYS_PER_WEEK - 1);
     return {
       value: lastDate,
       label: t("builder.dates.weekCount", { count: weekCount }),

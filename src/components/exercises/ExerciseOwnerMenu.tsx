@@ -9,7 +9,7 @@ import { requestConfirmation } from "@/context/dialog-store";
 import { showToast } from "@/context/toast-store";
 import { useUser } from "@/context/user-context";
 import { deleteExerciseDraft } from "@/hooks/exercises/draft-files";
-import { useDeleteExercise } from "@/hooks/exercises/exercise";
+import { useDeleteCustomExercise } from "@/hooks/exercises/exercise";
 import { useSetExerciseSharing } from "@/hooks/exercises/exercise-sharing";
 import { showErrorToast } from "@/hooks/forms/server-errors";
 import { useLanguage } from "@/i18n/language";
@@ -25,7 +25,7 @@ function ExerciseOwnerMenu({
   const language = useLanguage();
   const navigation = useNavigation();
   const user = useUser();
-  const deleteMutation = useDeleteExercise();
+  const deleteMutation = useDeleteCustomExercise();
   const { mutate: setSharing } = useSetExerciseSharing();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const { id: exerciseId, clinicShared } = exercise;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import type { Schemas } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
@@ -29,8 +29,7 @@ function FeedbackStatus({
   onEdit,
 }: FeedbackStatusProps): ReactElement {
   const { t } = useTranslation();
-  const pendingStatus =
-    useConnectionStatus() === "online" ? "sending" : "waiting";
+  const pendingStatus = useIsOnline() ? "sending" : "waiting";
   const status = isPending ? pendingStatus : "sent";
   useChangeAnnouncement(t(`today.status.${status}`));
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { UserText } from "@/components/ui/UserText";
@@ -34,7 +34,7 @@ function MessageBubble({
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const isOnline = useConnectionStatus() === "online";
+  const isOnline = useIsOnline();
   const { body, attachment, sentAt, state } = message;
 
   const status = state === "pending" && !isOnline ? "waiting" : state;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { usePaper, usePaperActions } from "@/context/paper-store";
+import { paperActions, usePaper } from "@/context/paper-store";
 import type { Paper } from "@/utils/pdf/paper";
 
 import { OptionChip } from "./OptionChip";
@@ -11,7 +11,6 @@ const PAPERS: Paper[] = ["a4", "letter"];
 function PaperChip(): ReactElement {
   const { t } = useTranslation();
   const paper = usePaper();
-  const { setPaper } = usePaperActions();
 
   return (
     <OptionChip
@@ -22,7 +21,7 @@ function PaperChip(): ReactElement {
         description: t(`pdf.papers.${value}.size`),
       }))}
       value={paper}
-      onSelect={setPaper}
+      onSelect={paperActions.setPaper}
     />
   );
 }

@@ -3,12 +3,16 @@ import { useTranslation } from "react-i18next";
 
 import { ListRow } from "@/components/ui/ListRow";
 import { ListSection } from "@/components/ui/ListSection";
+import { PickerModal } from "@/components/ui/PickerModal";
 import { DOSAGE_RANGES } from "@/constants/limits";
 import { reminderActions, useReminderSettings } from "@/context/reminder-store";
-import type { TimeOfDay } from "@/utils/reminder-plan";
+import {
+  parseTimeOfDay,
+  type TimeOfDay,
+  toTimeOfDay,
+} from "@/utils/reminder-plan";
 
 import { ReminderTimeRow } from "./ReminderTimeRow";
-import { TimePickerModal } from "./TimePickerModal";
 
 /** `editedTime` is null while a time is being added. */
 type PickerState = { editedTime: TimeOfDay | null };
@@ -51,10 +55,15 @@ function ReminderTimes(): ReactElement {
         )}
       </ListSection>
       {picker && (
-        <TimePickerModal
-          initialTime={picker.editedTime ?? SUGGESTED_TIME}
-          onConfirm={(time) =>
-            reminderActions.setTimes([...omitTime(picker.editedTime), time])
+        <PickerModal
+          mode="time"
+          title={t("reminders.time")}
+          initialValue={parseTimeOfDay(picker.editedTime ?? SUGGESTED_TIME)}
+          onConfirm={(instant) =>
+            reminderActions.setTimes([
+              ...omitTime(picker.editedTime),
+              toTimeOfDay(instant),
+            ])
           }
           onClose={() => setPicker(null)}
         />

@@ -5,8 +5,8 @@ import { Card } from "@/components/ui/Card";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { SkeletonGroup } from "@/components/ui/SkeletonGroup";
 import { radius, spacing } from "@/constants/theme";
+import { DAYS_PER_WEEK } from "@/utils/calendar-date";
 
-const DAY_COUNT = 7;
 const ROW_COUNT = 4;
 
 function TodaySkeleton(): ReactElement {
@@ -25,7 +25,7 @@ function TodaySkeleton(): ReactElement {
           {textLines}
         </View>
         <View style={styles.week}>
-          {Array.from({ length: DAY_COUNT }, (_, index) => (
+          {Array.from({ length: DAYS_PER_WEEK }, (_, index) => (
             <Skeleton
               key={index}
               width={32}

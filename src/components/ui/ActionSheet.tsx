@@ -51,4 +51,3 @@ function ActionSheet({
 }
 
 export { ActionSheet };
-export type { SheetAction };

@@ -10,21 +10,14 @@ type CheckboxProps = {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  isDisabled?: boolean;
 };
 
-function Checkbox({
-  label,
-  isChecked,
-  onChange,
-  isDisabled,
-}: CheckboxProps): ReactElement {
+function Checkbox({ label, isChecked, onChange }: CheckboxProps): ReactElement {
   return (
     <SpringPressable
       role="checkbox"
       aria-label={label}
       aria-checked={isChecked}
-      disabled={isDisabled}
       onPress={() => onChange(!isChecked)}
       pressedScale={0.88}
       style={styles.touchTarget}

@@ -15,7 +15,6 @@ type ChipProps = {
   /** Use `radio` or `checkbox` when a press changes `isSelected`. */
   role?: "button" | "radio" | "checkbox";
   isSelected?: boolean;
-  isDisabled?: boolean;
   /** Shows only the icon; `label` remains the accessible name. */
   isLabelHidden?: boolean;
   "aria-label"?: string;
@@ -28,7 +27,6 @@ function Chip({
   trailingIcon,
   role = "button",
   isSelected = false,
-  isDisabled,
   isLabelHidden = false,
   "aria-label": accessibleName = label,
 }: ChipProps): ReactElement {
@@ -40,7 +38,6 @@ function Chip({
       role={role}
       aria-label={accessibleName}
       aria-checked={role === "button" ? undefined : isSelected}
-      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.touchTarget}
     >

@@ -6,7 +6,6 @@ import { AppText } from "@/components/ui/AppText";
 import { DatePickerModal } from "@/components/ui/DatePickerModal";
 import { FieldFrame } from "@/components/ui/FieldFrame";
 import { Icon } from "@/components/ui/Icon";
-import { IconButton } from "@/components/ui/IconButton";
 import {
   type FieldLabelProps,
   LabeledField,
@@ -21,8 +20,6 @@ type DateFieldProps = FieldLabelProps & {
   /** Null or an empty string means that no date is chosen. */
   value: CalendarDate | null;
   onChange: (date: CalendarDate) => void;
-  /** Adds a button that clears the date. */
-  onClear?: () => void;
   /** Where the picker opens when there is no value. Defaults to today. */
   initialDate?: CalendarDate;
   minimumDate?: CalendarDate;
@@ -32,7 +29,6 @@ type DateFieldProps = FieldLabelProps & {
 function DateField({
   value,
   onChange,
-  onClear,
   initialDate = getToday(),
   minimumDate,
   maximumDate,
@@ -59,14 +55,6 @@ function DateField({
             {dateText}
           </AppText>
         </SpringPressable>
-        {onClear && !!value && (
-          <IconButton
-            icon="circle-xmark"
-            color="textMuted"
-            label={t("common.clear")}
-            onPress={onClear}
-          />
-        )}
       </FieldFrame>
       {isPickerOpen && (
         <DatePickerModal

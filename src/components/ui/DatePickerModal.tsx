@@ -1,12 +1,7 @@
 import { clamp } from "date-fns/clamp";
-import { type ReactElement, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import type { ReactElement } from "react";
 
-import { Button } from "@/components/ui/Button";
-import { Sheet } from "@/components/ui/Sheet";
-import { getDevice } from "@/device/services";
-import { useLanguage } from "@/i18n/language";
+import { PickerModal } from "@/components/ui/PickerModal";
 import {
   type CalendarDate,
   parseCalendarDate,
@@ -22,7 +17,6 @@ type DatePickerModalProps = {
   onClose: () => void;
 };
 
-/** The system's date dialog on Android, and a sheet on iOS. It is open while mounted. */
 function DatePickerModal({
   title,
   initialDate,
@@ -31,47 +25,20 @@ function DatePickerModal({
   onConfirm,
   onClose,
 }: DatePickerModalProps): ReactElement {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const { DatePicker } = getDevice();
   const range = {
     start: parseCalendarDate(minimumDate),
     end: parseCalendarDate(maximumDate),
   };
-  const [selectedDate, setSelectedDate] = useState(
-    clamp(parseCalendarDate(initialDate), range)
-  );
-  const pickerProps = {
-    value: selectedDate,
-    minimumDate: range.start,
-    maximumDate: range.end,
-    language,
-    label: title,
-    onDismiss: onClose,
-  };
 
-  function confirmDate(date: Date): void {
-    onClose();
-    onConfirm(toCalendarDate(date));
-  }
-
-  if (Platform.OS === "android") {
-    return <DatePicker {...pickerProps} onChange={confirmDate} />;
-  }
   return (
-    <Sheet
-      isOpen
+    <PickerModal
       title={title}
+      initialValue={clamp(parseCalendarDate(initialDate), range)}
+      minimumDate={range.start}
+      maximumDate={range.end}
+      onConfirm={(date) => onConfirm(toCalendarDate(date))}
       onClose={onClose}
-      footer={
-        <Button
-          label={t("common.done")}
-          onPress={() => confirmDate(selectedDate)}
-        />
-      }
-    >
-      <DatePicker {...pickerProps} onChange={setSelectedDate} />
-    </Sheet>
+    />
   );
 }
 

@@ -23,7 +23,6 @@ type NumberCellProps = {
   onChangeText: (text: string) => void;
   /** Short translated text under the cell, such as the valid range. */
   error?: string;
-  isDisabled?: boolean;
   "aria-label"?: string;
 };
 
@@ -33,7 +32,6 @@ function NumberCell({
   value,
   onChangeText,
   error,
-  isDisabled = false,
   "aria-label": accessibleName = label,
 }: NumberCellProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
@@ -63,7 +61,6 @@ function NumberCell({
           onChangeText={(text) => onChangeText(normalizeDigits(text))}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          readOnly={isDisabled}
           direction="ltr"
           inputMode="numeric"
           enterKeyHint="done"

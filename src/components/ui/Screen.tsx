@@ -28,7 +28,6 @@ type ScreenProps = {
   header?: ReactNode;
   /** A bar of actions fixed to the bottom. */
   footer?: ReactNode;
-  refreshControl?: ScrollViewProps["refreshControl"];
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
@@ -40,7 +39,6 @@ function Screen({
   variant = "static",
   header,
   footer,
-  refreshControl,
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
@@ -51,7 +49,6 @@ function Screen({
   const contentInset = footer ? 0 : bottomInset;
 
   const scrollProps: ScrollViewProps = {
-    refreshControl,
     keyboardShouldPersistTaps: "handled",
     contentContainerStyle: [
       styles.scrollContent,

@@ -7,14 +7,9 @@ import type { TokenPair } from "@/api/tokens";
 import { readData } from "@/api/transport";
 import type { Schemas } from "@/api/types";
 import { authActions } from "@/context/auth-store";
-import { getTimeZone } from "@/device/time-zone";
-import { getLanguage } from "@/i18n/language";
+import { getLocale } from "@/device/locale";
 
 type AuthMutation<Input> = UseMutationResult<void, Error, Input>;
-
-function getLocale(): Pick<Schemas["Me"], "language" | "timeZone"> {
-  return { language: getLanguage(), timeZone: getTimeZone() };
-}
 
 /** Tries a refused code as a sign-in ID, in case an earlier redemption lost its response. */
 async function redeemInvite(

@@ -48,7 +48,7 @@ function useExerciseUsage(
   });
 }
 
-function useDeleteExercise(): UseMutationResult<unknown, Error, string> {
+function useDeleteCustomExercise(): UseMutationResult<unknown, Error, string> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (id) =>
@@ -60,4 +60,4 @@ function useDeleteExercise(): UseMutationResult<unknown, Error, string> {
   });
 }
 
-export { useDeleteExercise, useExercise, useExerciseUsage };
+export { useDeleteCustomExercise, useExercise, useExerciseUsage };

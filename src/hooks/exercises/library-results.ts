@@ -1,6 +1,6 @@
 import { useMemo } from "react";
 
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import type { Schemas } from "@/api/types";
 import { useUser } from "@/context/user-context";
 import { useRecentDosages } from "@/hooks/programs/recent-dosages";
@@ -50,8 +50,7 @@ function useLibraryResults(
 ): LibraryResults {
   const user = useUser();
   // The server has no filter for recently used exercises.
-  const canAskServer =
-    useConnectionStatus() === "online" && filters.collection !== "recent";
+  const canAskServer = useIsOnline() && filters.collection !== "recent";
   const search = useExerciseSearch(canAskServer ? query : "", filters);
   const sortedCatalog = useMemo(
     () => sortByName(catalog, language),

@@ -1,5 +1,4 @@
 import {
-  type InfiniteData,
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryOptions,
@@ -7,7 +6,7 @@ import {
 } from "@tanstack/react-query";
 
 import { getApi } from "@/api/client";
-import { getNextCursor } from "@/api/pagination";
+import { flattenPages, getNextCursor } from "@/api/pagination";
 import { queryKeys } from "@/api/query-keys";
 import { readData } from "@/api/transport";
 import type { Schemas } from "@/api/types";
@@ -27,10 +26,6 @@ function fetchFeedbackPage(
       signal,
     })
   );
-}
-
-function flattenPages({ pages }: InfiniteData<FeedbackPage>): Feedback[] {
-  return pages.flatMap(({ results }) => results);
 }
 
 function getFeedbackEntriesOptions(

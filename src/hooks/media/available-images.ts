@@ -1,4 +1,4 @@
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import type { Schemas } from "@/api/types";
 
 import { useMediaUri } from "./media-uri";
@@ -11,7 +11,7 @@ function useAvailableImageUrls({
   imageUrls,
   thumbnailUrl,
 }: Schemas["Exercise"]): string[] {
-  const isOnline = useConnectionStatus() === "online";
+  const isOnline = useIsOnline();
   const firstUrl = imageUrls[0] ?? null;
   const isDownloaded = useMediaUri(firstUrl) !== firstUrl;
 

@@ -9,9 +9,9 @@ async function pickMedia(request: PickRequest): Promise<PickedMedia[]> {
   if (result !== "denied") return result;
 
   const shouldOpenSettings = await requestConfirmation({
-    title: i18n.t(`media.permission.${request.source}.title`),
-    message: i18n.t(`media.permission.${request.source}.message`),
-    confirmLabel: i18n.t("media.permission.openSettings"),
+    title: i18n.t("media.cameraDenied.title"),
+    message: i18n.t("media.cameraDenied.message"),
+    confirmLabel: i18n.t("common.openSettings"),
   });
   if (shouldOpenSettings) await getDevice().openSystemSettings();
   return [];

@@ -1,12 +1,11 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
 import { getApi } from "@/api/client";
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import { readData } from "@/api/transport";
 import { useUser } from "@/context/user-context";
-import { useIsForeground } from "@/hooks/app/foreground";
+import { useIsScreenVisible } from "@/hooks/navigation/screen-visibility";
 import { EVENT_KEYS } from "@/hooks/sync/event-keys";
 import { refreshQueries } from "@/hooks/sync/query-refresh";
 
@@ -16,9 +15,8 @@ import { useMessageHistory } from "./messages";
 function useReadReceipt(patientId: string): void {
   const queryClient = useQueryClient();
   const user = useUser();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const isOnline = useConnectionStatus() === "online";
+  const isVisible = useIsScreenVisible();
+  const isOnline = useIsOnline();
   const lastUnreadId = useMessageHistory(patientId).data?.messages.find(
     ({ senderId, readAt }) => senderId !== user.id && readAt === null
   )?.id;
@@ -38,9 +36,8 @@ function useReadReceipt(patientId: string): void {
   });
 
   useEffect(() => {
-    if (lastUnreadId && isFocused && isForeground && isOnline)
-      markRead(lastUnreadId);
-  }, [lastUnreadId, isFocused, isForeground, isOnline, markRead]);
+    if (lastUnreadId && isVisible && isOnline) markRead(lastUnreadId);
+  }, [lastUnreadId, isVisible, isOnline, markRead]);
 }
 
 export { useReadReceipt };

@@ -1,11 +1,10 @@
 import {
-  type InfiniteData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from "@tanstack/react-query";
 
 import { getApi } from "@/api/client";
-import { getNextCursor } from "@/api/pagination";
+import { flattenPages, getNextCursor } from "@/api/pagination";
 import { queryKeys } from "@/api/query-keys";
 import { readData } from "@/api/transport";
 import type { Schemas } from "@/api/types";
@@ -23,10 +22,6 @@ function fetchThreadPage(
   );
 }
 
-function selectThreads({ pages }: InfiniteData<ThreadPage>): Thread[] {
-  return pages.flatMap(({ results }) => results);
-}
-
 /** The therapist's threads, latest message first. */
 function useThreads(): UseInfiniteQueryResult<Thread[]> {
   return useInfiniteQuery({
@@ -34,7 +29,7 @@ function useThreads(): UseInfiniteQueryResult<Thread[]> {
     queryFn: ({ pageParam, signal }) => fetchThreadPage(pageParam, signal),
     initialPageParam: undefined as Cursor,
     getNextPageParam: getNextCursor,
-    select: selectThreads,
+    select: flattenPages,
   });
 }
 

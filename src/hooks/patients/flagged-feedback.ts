@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 
 import { getApi } from "@/api/client";
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import { queryKeys } from "@/api/query-keys";
 import { readData } from "@/api/transport";
 import type { Schemas } from "@/api/types";
@@ -51,7 +51,7 @@ function useFlaggedFeedback(patientId: string): Schemas["Feedback"][] {
   const queryClient = useQueryClient();
   const painThreshold = useUser().profile?.painThreshold ?? Infinity;
   const entries = useEntriesSinceFlag(patientId);
-  const isOnline = useConnectionStatus() === "online";
+  const isOnline = useIsOnline();
   const isVisible = useIsScreenVisible();
   const [openedIds, setOpenedIds] = useState<string[]>([]);
 

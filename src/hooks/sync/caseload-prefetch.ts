@@ -6,7 +6,10 @@ import { getAdherenceOptions } from "@/hooks/feedback/adherence";
 import { getFeedbackEntriesOptions } from "@/hooks/feedback/feedback-entries";
 import { getMessageHistoryOptions } from "@/hooks/messages/messages";
 import { getPatientOptions } from "@/hooks/patients/patient";
-import { getProgramsOptions } from "@/hooks/programs/programs";
+import {
+  findActiveProgram,
+  getProgramsOptions,
+} from "@/hooks/programs/programs";
 import { listImageUrls, listRecentAttachmentUrls } from "@/utils/media-urls";
 import type { MessageHistory } from "@/utils/message-history";
 
@@ -107,9 +110,7 @@ function listCachedImageUrls(
     queryKeys.messages(patientId)
   );
   return [
-    ...listImageUrls(
-      programs?.find(({ status }) => status === "active")?.items ?? []
-    ),
+    ...listImageUrls(findActiveProgram(programs ?? [])?.items ?? []),
     ...listRecentAttachmentUrls(history?.messages ?? []),
   ];
 }

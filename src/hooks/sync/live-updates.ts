@@ -1,7 +1,7 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { useEffect } from "react";
 
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import { queryKeys } from "@/api/query-keys";
 import { openSocket, type EventName } from "@/api/socket";
 import { useIsForeground } from "@/hooks/app/foreground";
@@ -13,7 +13,7 @@ import { refreshQueries } from "./query-refresh";
 function useLiveUpdates(): void {
   const queryClient = useQueryClient();
   const isForeground = useIsForeground();
-  const isOnline = useConnectionStatus() === "online";
+  const isOnline = useIsOnline();
 
   useEffect(() => {
     if (!isForeground || !isOnline) return;

@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent } from "react";
 
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import { setDefaultLanguage } from "@/context/language-preference";
 import { useUser } from "@/context/user-context";
-import { getTimeZone } from "@/device/time-zone";
+import { getLocale } from "@/device/locale";
 import { useUpdateMe } from "@/hooks/account/me";
 import { useIsForeground } from "@/hooks/app/foreground";
-import { getLanguage, useLanguage } from "@/i18n/language";
+import { useLanguage } from "@/i18n/language";
 
 /** Keeps the account's language and time zone equal to the phone's. */
 function useLocaleSync(): void {
@@ -14,11 +14,11 @@ function useLocaleSync(): void {
   const { mutate: updateMe } = useUpdateMe();
   const language = useLanguage();
   const isForeground = useIsForeground();
-  const isOnline = useConnectionStatus() === "online";
+  const isOnline = useIsOnline();
 
   const syncLocale = useEffectEvent(async (): Promise<void> => {
     await setDefaultLanguage(user.language);
-    const locale = { language: getLanguage(), timeZone: getTimeZone() };
+    const locale = getLocale();
     if (locale.language !== user.language || locale.timeZone !== user.timeZone)
       updateMe(locale);
   });

@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import { useAccount } from "@/context/account-context";
 import { reportError } from "@/device/error-reporting";
 import { createMediaDownloader } from "@/device/media-downloader";
@@ -10,7 +10,7 @@ const RETRY_INTERVAL_MS = 60_000;
 /** Keeps exactly the files of `urls` on the phone. Pass undefined while the list is unknown. */
 function useMediaDownloads(urls: string[] | undefined): void {
   const { userId } = useAccount();
-  const isOnline = useConnectionStatus() === "online";
+  const isOnline = useIsOnline();
   const [downloader] = useState(() => createMediaDownloader(userId));
 
   useEffect(() => {

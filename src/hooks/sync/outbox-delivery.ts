@@ -1,11 +1,12 @@
 import { useEffect } from "react";
 
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import {
   ApiError,
   getErrorCode,
   hasErrorCode,
   isRefusal,
+  isRequestError,
   NetworkError,
 } from "@/api/errors";
 import { queryKeys } from "@/api/query-keys";
@@ -69,8 +70,7 @@ function startOutboxDelivery(account: Account): () => void {
       removeOutboxEntry(account, id);
     } catch (error) {
       if (isStopped()) return;
-      if (!(error instanceof ApiError || error instanceof NetworkError))
-        reportError(error);
+      if (!isRequestError(error)) reportError(error);
       if (isEntryFailure(error) && failureCount + 1 >= MAX_ATTEMPT_COUNT)
         return deferEntry(id);
       if (!isRefusal(error)) throw error;
@@ -125,7 +125,7 @@ function startOutboxDelivery(account: Account): () => void {
 /** Delivers the outbox while online. A reconnection restarts delivery without any delay. */
 function useOutboxDelivery(): void {
   const account = useAccount();
-  const isOnline = useConnectionStatus() === "online";
+  const isOnline = useIsOnline();
 
   useEffect(() => {
     if (isOnline) return startOutboxDelivery(account);

@@ -5,7 +5,7 @@ import {
 } from "@tanstack/react-query";
 import { useEffect, useMemo, useState } from "react";
 
-import { useConnectionStatus } from "@/api/connection";
+import { useIsOnline } from "@/api/connection";
 import { useIsForeground } from "@/hooks/app/foreground";
 import { getExerciseCatalogOptions } from "@/hooks/exercises/catalog";
 import { getFavoriteIdsOptions } from "@/hooks/exercises/favorites";
@@ -34,7 +34,7 @@ function useOfflineCopy<Data>(
 /** Returns the caseload's image URLs, once every patient has been prefetched. */
 function useCaseloadPrefetch(): string[] | undefined {
   const queryClient = useQueryClient();
-  const isOnline = useConnectionStatus() === "online";
+  const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const { data: summaries } = usePatientSummaries();
   const { data: threads } = useThreads();

@@ -1,16 +1,8 @@
 const media = {
-  permission: {
-    camera: {
-      title: "Allow the camera",
-      message:
-        "Muruna can’t use the camera. You can allow it in your phone’s settings.",
-    },
-    library: {
-      title: "Allow photos",
-      message:
-        "Muruna can’t open your photos. You can allow it in your phone’s settings.",
-    },
-    openSettings: "Open settings",
+  cameraDenied: {
+    title: "Allow the camera",
+    message:
+      "Muruna can’t use the camera. You can allow it in your phone’s settings.",
   },
   playVideo: "Play video",
   pauseVideo: "Pause video",

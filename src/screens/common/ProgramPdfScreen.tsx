@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { PageSkeleton } from "@/components/pdf/PageSkeleton";
 import { ProgramPdfPreview } from "@/components/pdf/ProgramPdfPreview";
-import { EmptyState } from "@/components/ui/EmptyState";
+import { MissingProgramState } from "@/components/programs/MissingProgramState";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -11,10 +11,7 @@ import { useRecipient } from "@/hooks/pdf/recipient";
 import { useProgram } from "@/hooks/programs/programs";
 import type { ScreenProps } from "@/navigation/routes";
 
-function ProgramPdfScreen({
-  route,
-  navigation,
-}: ScreenProps<"ProgramPdf">): ReactElement {
+function ProgramPdfScreen({ route }: ScreenProps<"ProgramPdf">): ReactElement {
   const { t } = useTranslation();
   const { patientId, programId } = route.params;
   const programQuery = useProgram(patientId, programId);
@@ -35,14 +32,7 @@ function ProgramPdfScreen({
         query={programQuery.data ? patientQuery : programQuery}
         skeleton={<PageSkeleton />}
       >
-        {() => (
-          <EmptyState
-            illustration="search"
-            title={t("programs.missing.title")}
-            message={t("programs.missing.message")}
-            action={{ label: t("common.back"), onPress: navigation.goBack }}
-          />
-        )}
+        {() => <MissingProgramState />}
       </QueryView>
     </Screen>
   );

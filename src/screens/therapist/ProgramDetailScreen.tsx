@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MissingProgramState } from "@/components/programs/MissingProgramState";
 import { ProgramContents } from "@/components/programs/ProgramContents";
 import { ProgramFooter } from "@/components/programs/ProgramFooter";
 import { ProgramMenu } from "@/components/programs/ProgramMenu";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
@@ -13,7 +13,6 @@ import { usePatientWithPrograms } from "@/hooks/programs/patient-programs";
 import type { ScreenProps } from "@/navigation/routes";
 
 function ProgramDetailScreen({
-  navigation,
   route,
 }: ScreenProps<"ProgramDetail">): ReactElement {
   const { t } = useTranslation();
@@ -43,12 +42,7 @@ function ProgramDetailScreen({
         {({ patient: { today } }) =>
           program ?
             <ProgramContents program={program} today={today} />
-          : <EmptyState
-              illustration="search"
-              title={t("programs.missing.title")}
-              message={t("programs.missing.message")}
-              action={{ label: t("common.back"), onPress: navigation.goBack }}
-            />
+          : <MissingProgramState />
         }
       </QueryView>
     </Screen>

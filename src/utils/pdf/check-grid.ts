@@ -1,7 +1,7 @@
 import type { Schemas } from "@/api/types";
 import { formatWeekday } from "@/i18n/format";
+import { ALL_DAYS_OF_WEEK } from "@/utils/calendar-date";
 import { formatSide } from "@/utils/dosage";
-import { ALL_DAYS_OF_WEEK } from "@/utils/program-draft";
 
 import { html, type Html } from "./html";
 import {
