@@ -13,6 +13,9 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
   ...jest.requireActual("./fakes/bottom-sheet"),
 }));
+// The real icon loads its font after mounting, which updates state outside `act`.
+jest.mock("@expo/vector-icons/FontAwesome6", () => "FontAwesome6");
+
 jest.mock("expo-crypto", () => {
   const { randomBytes, randomUUID } = jest.requireActual("node:crypto");
   return {

@@ -2,6 +2,7 @@ import { deleteTokens, saveTokens } from "@/api/tokens";
 import { closeAccount, openAccount } from "@/context/account-data";
 import { getOutbox } from "@/context/outbox-store";
 import { closeDatabase } from "@/db/account-database";
+import { startOutboxDelivery } from "@/hooks/sync/outbox-delivery";
 
 import { buildTokens, PATIENT_ID } from "./factories";
 import { buildAttachmentFields, buildMessage } from "./message-factories";
@@ -32,6 +33,20 @@ function listEntryIds(account) {
   return getOutbox(account).entries.map(({ id }) => id);
 }
 
+/** Starts the delivery and lets it run for `durationMs`. */
+async function runDelivery(signedInAccount, durationMs = 0) {
+  const stopDelivery = startOutboxDelivery(signedInAccount);
+  await jest.advanceTimersByTimeAsync(durationMs);
+  return stopDelivery;
+}
+
+function delayResponse(buildResponse) {
+  return (request) =>
+    new Promise((resolve) =>
+      setTimeout(() => resolve(buildResponse(request)), 1000)
+    );
+}
+
 /** Returns the server's response to a feedback or message request. */
 function buildStoredRecord({ path, body }) {
   if (path === "/feedback") return { ...body, patientId: PATIENT_ID };
@@ -43,9 +58,11 @@ function buildStoredRecord({ path, body }) {
 
 export {
   buildStoredRecord,
+  delayResponse,
   enqueuePayloads,
   forceSignOut,
   listEntryIds,
   openSignedInAccount,
   restartAccount,
+  runDelivery,
 };

@@ -1,5 +1,6 @@
-import { act, fireEventAsync, screen } from "@testing-library/react-native";
+import { act } from "@testing-library/react-native";
 
+import { pressControl } from "./controls";
 import {
   buildExercise,
   buildPatientUser,
@@ -66,7 +67,7 @@ async function publishPrograms(programs) {
 }
 
 async function toggleItem(name) {
-  await fireEventAsync.press(await screen.findByRole("checkbox", { name }));
+  await pressControl("checkbox", name);
 }
 
 export {

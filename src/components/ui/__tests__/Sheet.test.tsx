@@ -11,8 +11,6 @@ import { Sheet } from "@/components/ui/Sheet";
 import { SheetProvider } from "@/components/ui/SheetProvider";
 import { BottomSheetModal } from "@test/fakes/bottom-sheet";
 
-jest.mock("@expo/vector-icons/FontAwesome6", () => "FontAwesome6");
-
 function FilterScreen(sheetProps) {
   return (
     <SheetProvider>

@@ -14,8 +14,6 @@ import { showToast } from "@/context/toast-store";
 import { i18n } from "@/i18n";
 import { fillField, pressButton } from "@test/controls";
 
-jest.mock("@expo/vector-icons/FontAwesome6", () => "FontAwesome6");
-
 describe("text in the Arabic layout", () => {
   beforeEach(() => i18n.changeLanguage("ar"));
 

@@ -2,7 +2,7 @@ import { act, fireEventAsync, screen } from "@testing-library/react-native";
 
 import { authActions } from "@/context/auth-store";
 import { navigationRef } from "@/navigation/navigation-ref";
-import { fillField, pressButton } from "@test/controls";
+import { fillField, pressButton, pressControl } from "@test/controls";
 import {
   buildPatientUser,
   buildTokens,
@@ -24,7 +24,7 @@ beforeEach(() => {
 it("switches Welcome to Arabic without a restart", async () => {
   await renderApp();
 
-  await fireEventAsync.press(screen.getByRole("radio", { name: "عربي" }));
+  await pressControl("radio", "عربي");
 
   expect(
     await screen.findByRole("button", { name: "أنا معالج" })

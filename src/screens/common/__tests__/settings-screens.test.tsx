@@ -1,12 +1,8 @@
-import {
-  fireEvent,
-  fireEventAsync,
-  screen,
-} from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { getTokens } from "@/api/tokens";
 import { getDevice } from "@/device/services";
-import { fillField, pressButton } from "@test/controls";
+import { fillField, pressButton, pressControl } from "@test/controls";
 import {
   buildPatientUser,
   buildTherapistUser,
@@ -54,9 +50,7 @@ describe("Settings", () => {
     );
     await renderPatientSettings({ email: "sam@example.com" });
 
-    await fireEventAsync.press(
-      screen.getByRole("switch", { name: "Message emails" })
-    );
+    await pressControl("switch", "Message emails");
 
     expect(requests[0].body).toEqual({ messageEmailsEnabled: false });
   });
@@ -65,9 +59,7 @@ describe("Settings", () => {
     mockRoute("PATCH /me", buildErrorResponse(403, "permission_denied"));
     await renderPatientSettings({ email: "sam@example.com" });
 
-    await fireEventAsync.press(
-      screen.getByRole("switch", { name: "Message emails" })
-    );
+    await pressControl("switch", "Message emails");
 
     await screen.findByText(/isn’t allowed/);
     expect(

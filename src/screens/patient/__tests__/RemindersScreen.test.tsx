@@ -1,16 +1,11 @@
-import {
-  act,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { authActions } from "@/context/auth-store";
 import { setLanguage } from "@/context/language-preference";
 import { reminderActions } from "@/context/reminder-store";
 import { getDevice } from "@/device/services";
 import { navigationRef } from "@/navigation/navigation-ref";
-import { pressButton } from "@test/controls";
+import { pressButton, pressControl } from "@test/controls";
 import { buildPatientUser, buildProgram, PATIENT_ID } from "@test/factories";
 import { emitServerEvent } from "@test/fakes/socket";
 import { buildPage, mockRoute } from "@test/mock-server";
@@ -26,9 +21,7 @@ function mockOneDayProgram(date) {
 }
 
 async function toggleReminders() {
-  await fireEventAsync.press(
-    screen.getByRole("switch", { name: "Exercise reminders" })
-  );
+  await pressControl("switch", "Exercise reminders");
 }
 
 function expectScheduledDates(dates) {

@@ -12,17 +12,12 @@ import {
   setLocalTime,
   toggleItem,
 } from "@test/patient-app";
+import { buildRevision } from "@test/program-factories";
 
 // Each row renders one thumbnail, so its calls identify the rows that rendered.
 jest.mock("@/components/programs/ExerciseThumbnail", () => ({
   ExerciseThumbnail: jest.fn(() => null),
 }));
-
-function buildRevision(version, item) {
-  const { title, notes, startDate, endDate } = buildKneeProgram();
-  const items = [{ ...item, nameEn: item.exercise.nameEn }];
-  return { version, title, notes, startDate, endDate, items };
-}
 
 it.each([
   ["no program", [], "Your therapist hasn’t assigned a program yet."],
@@ -139,7 +134,13 @@ describe("when the program is edited", () => {
     await renderToday({ programs: [buildKneeProgram({ items: [BRIDGE] })] });
     mockRoute(
       "GET /programs/{id}/revisions",
-      buildPage([buildRevision(2, LEG_RAISE), buildRevision(1, BRIDGE)])
+      buildPage([
+        buildRevision({
+          version: 2,
+          items: [{ ...LEG_RAISE, nameEn: "Leg raise" }],
+        }),
+        buildRevision({ items: [{ ...BRIDGE, nameEn: "Glute bridge" }] }),
+      ])
     );
     await publishPrograms([
       buildKneeProgram({ version: 2, items: [LEG_RAISE] }),

@@ -1,7 +1,7 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { getDevice } from "@/device/services";
-import { fillField, pressButton } from "@test/controls";
+import { fillField, pressButton, pressControl } from "@test/controls";
 import {
   buildExercise,
   buildTherapistUser,
@@ -108,9 +108,7 @@ it("shares one of the admin's exercises", async () => {
   });
   await renderClinic();
 
-  await fireEventAsync.press(
-    await screen.findByRole("switch", { name: "Towel slide" })
-  );
+  await pressControl("switch", "Towel slide");
 
   expect(requests).toHaveLength(1);
 });

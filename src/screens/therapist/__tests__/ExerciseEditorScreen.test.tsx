@@ -1,7 +1,7 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { getDevice } from "@/device/services";
-import { fillField, pressButton } from "@test/controls";
+import { fillField, pressButton, pressControl } from "@test/controls";
 import { buildExercise, buildTherapistUser } from "@test/factories";
 import {
   buildErrorResponse,
@@ -49,7 +49,7 @@ async function renderFilledEditor() {
   await renderEditor({ name: "Wall slide" });
   await chooseVideo();
   await pressButton(/Body region/);
-  await fireEventAsync.press(screen.getByRole("radio", { name: "Knee" }));
+  await pressControl("radio", "Knee");
 }
 
 /** Stands in for a native task that reports `fraction` and then runs until it is canceled. */

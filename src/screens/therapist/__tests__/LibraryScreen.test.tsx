@@ -1,12 +1,7 @@
-import {
-  act,
-  fireEventAsync,
-  screen,
-  waitFor,
-} from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { setHasNetwork } from "@/api/connection";
-import { fillField, pressButton } from "@test/controls";
+import { fillField, pressButton, pressControl } from "@test/controls";
 import {
   buildExercise,
   buildTherapistUser,
@@ -14,6 +9,7 @@ import {
 } from "@test/factories";
 import { buildErrorResponse, buildPage, mockRoute } from "@test/mock-server";
 import { renderApp } from "@test/render-app";
+import { fakeListTimers } from "@test/timers";
 
 // The layout mock of FlashList's jestSetup.js, whose other mock makes `FlashList` undefined.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
@@ -47,12 +43,7 @@ const wallSlide = buildExercise({
   searchText: "wall slide",
 });
 
-// The list renders its rows on timers, which would otherwise fire outside `act`.
-beforeEach(() => {
-  jest.useFakeTimers({
-    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
-  });
-});
+beforeEach(fakeListTimers);
 
 async function renderLibrary() {
   mockRoute("GET /exercise-catalog", buildPage([wallSlide, bridge, squat]));
@@ -70,10 +61,6 @@ function getListedNames() {
       includeHiddenElements: true,
     })
     .map(({ props }) => props.children);
-}
-
-function pressControl(role, name) {
-  return fireEventAsync.press(screen.getByRole(role, { name }));
 }
 
 /** Types `query` and waits for its request. The returned function answers that request. */

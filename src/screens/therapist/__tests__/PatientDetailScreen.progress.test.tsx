@@ -1,8 +1,8 @@
 /** @jest-environment ./test/skia-environment.js */
-import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { navigationRef } from "@/navigation/navigation-ref";
-import { pressButton } from "@test/controls";
+import { pressButton, pressControl } from "@test/controls";
 import { buildPatient, buildTherapistUser, PATIENT_ID } from "@test/factories";
 import { buildPage, mockRoute } from "@test/mock-server";
 import {
@@ -75,18 +75,14 @@ it("dates feedback by the patient's own day", async () => {
 it("shows the completion of each exercise", async () => {
   await renderProgress();
 
-  await fireEventAsync.press(
-    await screen.findByRole("tab", { name: "By exercise" })
-  );
+  await pressControl("tab", "By exercise");
 
   expect(screen.getByText("1 of 3 done")).toBeOnTheScreen();
 });
 
 it("opens the progress PDF for the chosen period", async () => {
   await renderProgress();
-  await fireEventAsync.press(
-    await screen.findByRole("radio", { name: "90 days" })
-  );
+  await pressControl("radio", "90 days");
 
   await pressButton("Share progress");
   await pressButton(/Progress PDF/);

@@ -1,6 +1,6 @@
-import { fireEventAsync, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
-import { fillField, pressButton } from "@test/controls";
+import { fillField, pressButton, pressControl } from "@test/controls";
 import { buildTherapistUser } from "@test/factories";
 import { buildPage, mockRoute } from "@test/mock-server";
 import { buildPatientSummary } from "@test/progress-factories";
@@ -52,9 +52,7 @@ it("hides the patients outside the chosen filter", async () => {
     buildPatientSummary({ name: "Omar Saleh" }),
   ]);
 
-  await fireEventAsync.press(
-    await screen.findByRole("radio", { name: "Invited 1" })
-  );
+  await pressControl("radio", "Invited 1");
 
   expect(screen.queryByText("Omar Saleh")).toBeNull();
 });

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen, waitFor } from "@testing-library/react-native";
 
-import { fillField, pressButton } from "@test/controls";
+import { fillField, pressButton, pressControl } from "@test/controls";
 import { buildTherapistUser } from "@test/factories";
 import { buildErrorResponse, buildPage, mockRoute } from "@test/mock-server";
 import { renderApp } from "@test/render-app";
@@ -14,9 +14,7 @@ async function fillProfileWithClinicCode() {
   await renderApp({ user });
   await fillField("Full name", "Maya Collins");
   await fillField("Profession", "Physiotherapist");
-  await fireEventAsync.press(
-    screen.getByRole("radio", { name: "Join a clinic" })
-  );
+  await pressControl("radio", "Join a clinic");
   await fillField("Clinic code", "AAAA BBBB");
 }
 
@@ -67,7 +65,7 @@ it("shows a refused clinic code beside its field", async () => {
 it("does not send a clinic code that is no longer shown", async () => {
   const requests = mockRoute("PUT /me/profile", user);
   await fillProfileWithClinicCode();
-  await fireEventAsync.press(screen.getByRole("radio", { name: "New clinic" }));
+  await pressControl("radio", "New clinic");
   await fillField("Clinic name", "Harbour Physio");
 
   await pressButton("Continue");

@@ -7,6 +7,7 @@ import { pressButton } from "@test/controls";
 import { buildExercise, buildPatient } from "@test/factories";
 import { buildDraft, buildDraftItem } from "@test/program-factories";
 import { renderBuilder } from "@test/program-screens";
+import { fakeListTimers } from "@test/timers";
 
 jest.mock("@/components/ui/NumberCell", () => ({
   NumberCell: jest.fn(
@@ -21,12 +22,7 @@ const bridge = buildDraftItem();
 const squat = buildDraftItem({ exercise: buildExercise({ nameEn: "Squat" }) });
 const draft = buildDraft({ items: [bridge, squat] });
 
-// The list renders its rows on timers, which would otherwise fire outside `act`.
-beforeEach(() => {
-  jest.useFakeTimers({
-    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
-  });
-});
+beforeEach(fakeListTimers);
 
 function getRowLabels() {
   return screen

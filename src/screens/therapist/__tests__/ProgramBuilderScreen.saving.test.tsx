@@ -17,6 +17,7 @@ import {
   buildRevision,
 } from "@test/program-factories";
 import { renderBuilder } from "@test/program-screens";
+import { fakeListTimers } from "@test/timers";
 
 const program = buildProgram({ items: [buildProgramItem({ id: "item" })] });
 const editDraft = {
@@ -25,12 +26,7 @@ const editDraft = {
   hasUnsavedChanges: true,
 };
 
-// The list renders its rows on timers, which would otherwise fire outside `act`.
-beforeEach(() => {
-  jest.useFakeTimers({
-    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
-  });
-});
+beforeEach(fakeListTimers);
 
 async function pressAndLoseResponse(buttonName) {
   await pressButton(buttonName);
