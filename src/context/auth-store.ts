@@ -18,6 +18,7 @@ import {
   openAccount,
   type Account,
 } from "./account-data";
+import { deleteStoredLanguage } from "./language-preference";
 
 /** `expired`: the server refused the refresh token. The others are the user's own choice. */
 type SignOutReason = "requested" | "deleted" | "expired";
@@ -70,6 +71,7 @@ const useAuthStore = create<AuthState & { actions: AuthActions }>()(
         await deleteTokens();
         await closeAccount(account);
         if (reason !== "expired") await deleteAccountData(account.userId);
+        await deleteStoredLanguage();
       },
     },
   })

@@ -16,7 +16,8 @@ async function restoreLanguage(): Promise<void> {
 }
 
 async function setLanguage(language: Language): Promise<void> {
-  await i18n.changeLanguage(language);
+  // changeLanguage re-renders every translated component, even for the current language.
+  if (language !== i18n.language) await i18n.changeLanguage(language);
   await getDevice().secureStorage.setItem(STORAGE_KEY, language);
 }
 
@@ -26,4 +27,14 @@ async function setDefaultLanguage(language: Language): Promise<void> {
   if (!storedLanguage) await setLanguage(language);
 }
 
-export { restoreLanguage, setDefaultLanguage, setLanguage };
+/** Lets the next account that signs in on this phone apply its own language. */
+function deleteStoredLanguage(): Promise<void> {
+  return getDevice().secureStorage.deleteItem(STORAGE_KEY);
+}
+
+export {
+  deleteStoredLanguage,
+  restoreLanguage,
+  setDefaultLanguage,
+  setLanguage,
+};

@@ -7,6 +7,7 @@ import { navigationRef } from "@/navigation/navigation-ref";
 import {
   buildPatientUser,
   buildTherapistUser,
+  buildTokens,
   PATIENT_ID,
 } from "@test/factories";
 import { emitServerEvent } from "@test/fakes/socket";
@@ -57,6 +58,17 @@ it("ends a patient's access when the server reports the archiving", async () => 
 
 it("takes the account's language on a phone where none was chosen", async () => {
   await renderApp({ user: buildPatientUser({ language: "ar" }) });
+
+  expect(await screen.findByLabelText("الإعدادات")).toBeOnTheScreen();
+});
+
+it("does not pass one user's language on to the next", async () => {
+  await renderApp({ user: buildTherapistUser({ language: "en" }) });
+  await act(() => authActions.signOut("requested"));
+  const patientUser = buildPatientUser({ language: "ar" });
+  mockRoute("GET /me", patientUser);
+
+  await act(() => authActions.signIn(buildTokens(patientUser.id)));
 
   expect(await screen.findByLabelText("الإعدادات")).toBeOnTheScreen();
 });

@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { FormHeading } from "@/components/account/FormHeading";
+import { AuthHeader } from "@/components/auth/AuthHeader";
 import { SignInPrompt } from "@/components/auth/SignInPrompt";
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Screen } from "@/components/ui/Screen";
-import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useRedeemInvite } from "@/hooks/auth/authentication";
 import { useFormSubmission } from "@/hooks/forms/form-submission";
 import type { ScreenProps } from "@/navigation/routes";
@@ -42,7 +42,7 @@ function JoinScreen({ route }: ScreenProps<"Join">): ReactElement {
   return (
     <Screen
       variant="form"
-      header={<ScreenHeader />}
+      header={<AuthHeader />}
       footer={
         <Button
           label={t("auth.join.submit")}

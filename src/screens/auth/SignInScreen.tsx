@@ -5,11 +5,11 @@ import { useTranslation } from "react-i18next";
 import { z } from "zod";
 
 import { FormHeading } from "@/components/account/FormHeading";
+import { AuthHeader } from "@/components/auth/AuthHeader";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { Screen } from "@/components/ui/Screen";
-import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useSignOutReason } from "@/context/auth-store";
 import { useSignIn } from "@/hooks/auth/authentication";
 import { useFormSubmission } from "@/hooks/forms/form-submission";
@@ -52,7 +52,7 @@ function SignInScreen({ navigation }: ScreenProps<"SignIn">): ReactElement {
   return (
     <Screen
       variant="form"
-      header={<ScreenHeader onBack={goBack} />}
+      header={<AuthHeader onBack={goBack} />}
       footer={
         <Button
           label={t("auth.signIn.submit")}
