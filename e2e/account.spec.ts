@@ -13,6 +13,14 @@ import { assignProgram } from "./support/programs";
 
 const NEW_PASSWORD = "another-long-password";
 
+async function deleteAccount(page) {
+  await openTab(page, "Settings");
+  await pressButton(page, "Delete account");
+  await fillField(page, "Password", PASSWORD);
+  await pressButton(page, "Delete my account");
+  await pressButton(page, "Delete permanently");
+}
+
 test("a patient signs out and back in with the sign-in ID", async ({
   openApp,
 }) => {
@@ -110,12 +118,7 @@ test("an archived patient exports their data", async ({ openApp }) => {
 test("a therapist deletes the account", async ({ openApp }) => {
   const therapist = await createTherapist();
   const page = await openApp(therapist);
-  await openTab(page, "Settings");
-  await pressButton(page, "Delete account");
-  await fillField(page, "Password", PASSWORD);
-
-  await pressButton(page, "Delete my account");
-  await pressButton(page, "Delete permanently");
+  await deleteAccount(page);
 
   await expect(
     page.getByText("Your account and its data have been deleted.")
@@ -127,12 +130,7 @@ test("a patient without an email deletes the account", async ({ openApp }) => {
   const therapist = await createTherapist();
   const patient = await createPatient(therapist);
   const page = await openApp(patient);
-  await openTab(page, "Settings");
-  await pressButton(page, "Delete account");
-  await fillField(page, "Password", PASSWORD);
-
-  await pressButton(page, "Delete my account");
-  await pressButton(page, "Delete permanently");
+  await deleteAccount(page);
 
   await expect(
     page.getByText("Your account and its data have been deleted.")

@@ -40,7 +40,7 @@ function reverseText(text) {
   return [...text].reverse().join("");
 }
 
-test("acceptance check 10: the program PDF has every item, its dosage and the disclaimer, and prints and shares", async ({
+test("the program PDF has every item, its dosage and the disclaimer, and prints and shares", async ({
   openApp,
 }) => {
   const { therapist, patient } = await createProgram();

@@ -1,4 +1,5 @@
-import { callApi, createPatient, createTherapist } from "./support/accounts";
+import { createPatient, createTherapist } from "./support/accounts";
+import { editProgram } from "./support/builder";
 import { pressButton } from "./support/controls";
 import { sendScores } from "./support/feedback-sheet";
 import { expect, test } from "./support/fixtures";
@@ -68,8 +69,7 @@ test("the player and Today follow an edit made during an exercise", async ({
   await pressButton(page, "Start exercises");
   await pressButton(page, "Set done");
 
-  await callApi(therapist, `PUT /programs/${program.id}`, {
-    ...program,
+  await editProgram(therapist, program, {
     items: [{ ...program.items[0], sets: 2, reps: 6 }],
   });
 

@@ -1,6 +1,6 @@
 import { callApi, createPatient, createTherapist } from "./support/accounts";
 import { fillField, openTab, pressButton } from "./support/controls";
-import { sendScores } from "./support/feedback-sheet";
+import { submitTodayFeedback } from "./support/feedback-sheet";
 import { expect, test } from "./support/fixtures";
 import { blockServer, stallRequests, unblockServer } from "./support/network";
 import { assignProgram } from "./support/programs";
@@ -17,11 +17,6 @@ test.beforeEach(async () => {
 
 function getCheckbox(page, name) {
   return page.getByRole("checkbox", { name });
-}
-
-async function submitFeedback(page) {
-  await pressButton(page, "Submit today’s feedback");
-  await sendScores(page);
 }
 
 async function listFeedback() {
@@ -43,7 +38,7 @@ test("the therapist sees 75% after the patient completes 3 of 4 items", async ({
   await getCheckbox(patientPage, "Glute bridge").click();
   await getCheckbox(patientPage, "Wall calf stretch").click();
 
-  await submitFeedback(patientPage);
+  await submitTodayFeedback(patientPage);
 
   await expect(therapistPage.getByLabel("Today: 75%")).toBeVisible();
 });
@@ -54,7 +49,7 @@ test("feedback submitted in airplane mode is stored once after reconnecting", as
   const page = await openApp(patient);
   await getCheckbox(page, "Glute bridge").click();
   await page.context().setOffline(true);
-  await submitFeedback(page);
+  await submitTodayFeedback(page);
   await expect(page.getByText("Feedback saved")).toBeVisible();
 
   await page.context().setOffline(false);
@@ -71,7 +66,7 @@ test("queued feedback survives a restart and is stored once", async ({
   const page = await openApp(patient);
   await getCheckbox(page, "Glute bridge").click();
   await blockServer(page);
-  await submitFeedback(page);
+  await submitTodayFeedback(page);
   await expect(page.getByText("Feedback saved")).toBeVisible();
 
   await restartApp(page);
@@ -114,7 +109,7 @@ test("a check on a new phone adds to the feedback that was already sent", async 
 }) => {
   const firstPhone = await openApp(patient);
   await getCheckbox(firstPhone, "Glute bridge").click();
-  await submitFeedback(firstPhone);
+  await submitTodayFeedback(firstPhone);
   await expect(firstPhone.getByText("Feedback sent")).toBeVisible();
   const newPhone = await openApp(patient);
 
@@ -134,7 +129,7 @@ test("feedback at 00:55 on 5 January in Dubai is filed under 5 January", async (
       newPage.clock.install({ time: "2026-01-05T00:55:00+04:00" }),
   });
 
-  await submitFeedback(page);
+  await submitTodayFeedback(page);
 
   await expect.poll(listFeedback).toMatchObject([{ date: "2026-01-05" }]);
 });

@@ -1,9 +1,10 @@
 import { addCalendarDays } from "@/utils/calendar-date";
 
-import { callApi, signInToDemo } from "../support/accounts";
+import { signInToDemo } from "../support/accounts";
+import { editProgram } from "../support/builder";
 import { pressButton } from "../support/controls";
 import { API_URL } from "../support/environment";
-import { chooseScores, sendScores } from "../support/feedback-sheet";
+import { chooseScores, submitTodayFeedback } from "../support/feedback-sheet";
 import { failRequests, stallRequests } from "../support/network";
 import {
   openAsPatient,
@@ -19,11 +20,6 @@ const LAST_WEEK = addCalendarDays(TODAY, -7);
 async function checkItems(page, itemCount) {
   for (let index = 0; index < itemCount; index++)
     await page.getByRole("checkbox").nth(index).click();
-}
-
-async function submitFeedback(page, t) {
-  await pressButton(page, t("today.submit"));
-  await sendScores(page, t);
 }
 
 captureScreen("today", async ({ openApp, t }) => {
@@ -76,7 +72,7 @@ captureScreen("today-ended", async (fixtures) => {
 captureScreen("today-all-done-sent", async (fixtures) => {
   const { page } = await openAsPatient(fixtures);
   await checkItems(page, 4);
-  await submitFeedback(page, fixtures.t);
+  await submitTodayFeedback(page, fixtures.t);
   return waitForText(page, fixtures.t("today.status.sent"));
 });
 
@@ -84,7 +80,7 @@ captureScreen("today-offline-pending", async (fixtures) => {
   const { page } = await openAsPatient(fixtures);
   await checkItems(page, 2);
   await page.context().setOffline(true);
-  await submitFeedback(page, fixtures.t);
+  await submitTodayFeedback(page, fixtures.t);
   return waitForText(page, fixtures.t("today.status.waiting"));
 });
 
@@ -97,7 +93,7 @@ captureScreen("today-refused", async (fixtures) => {
   await page.route(`${API_URL}/feedback`, (route) =>
     route.fulfill({ status: 400, json })
   );
-  await submitFeedback(page, fixtures.t);
+  await submitTodayFeedback(page, fixtures.t);
   return waitForText(page, fixtures.t("errors.codes.future_time"));
 });
 
@@ -117,8 +113,7 @@ captureScreen("today-edited", async (fixtures) => {
   const { page, therapist, program } = await openAsPatient(fixtures);
   await checkItems(page, 1);
   const [first, second, third] = program.items;
-  await callApi(therapist, `PUT /programs/${program.id}`, {
-    ...program,
+  await editProgram(therapist, program, {
     items: [
       { ...first, reps: 12 },
       { ...second, perDay: 2 },

@@ -20,4 +20,9 @@ async function sendScores(page, t = i18n.getFixedT("en")) {
   await pressButton(page, t("today.feedback.send"));
 }
 
-export { chooseScores, sendScores };
+async function submitTodayFeedback(page, t = i18n.getFixedT("en")) {
+  await pressButton(page, t("today.submit"));
+  await sendScores(page, t);
+}
+
+export { chooseScores, sendScores, submitTodayFeedback };

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { callApi } from "./accounts";
 import { pressButton } from "./controls";
+import { pickFiles } from "./media";
 
 const PHOTO_PATH =
   "server/apps/exercises/library/media/wall-calf-stretch/end.webp";
@@ -22,9 +23,7 @@ async function sendNumberedMessages(sender, patient, count) {
 /** Adds a photo to the draft of the open thread. `t` translates to the page's language. */
 async function attachPhoto(page, t) {
   await pressButton(page, t("messages.composer.addPhoto"));
-  const fileChooser = page.waitForEvent("filechooser");
-  await pressButton(page, t("messages.composer.choosePhoto"));
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await pickFiles(page, t("messages.composer.choosePhoto"), PHOTO_PATH);
   await page.getByText(t("messages.composer.photoAttached")).waitFor();
 }
 

@@ -1,5 +1,6 @@
 import { useCallback, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+
+import { subscribeToAppState } from "@/hooks/app/foreground";
 
 /**
  * Returns `select(now)` and re-renders only when that value changes. Unlike a timer set for the
@@ -12,10 +13,10 @@ function useClockValue<Value extends string | number | boolean>(
   const subscribe = useCallback(
     (onChange: () => void) => {
       const pollTimer = setInterval(onChange, intervalMs);
-      const subscription = AppState.addEventListener("change", onChange);
+      const unsubscribe = subscribeToAppState(onChange);
       return () => {
         clearInterval(pollTimer);
-        subscription.remove();
+        unsubscribe();
       };
     },
     [intervalMs]

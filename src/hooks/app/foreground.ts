@@ -14,4 +14,4 @@ function useIsForeground(): boolean {
   );
 }
 
-export { useIsForeground };
+export { subscribeToAppState, useIsForeground };

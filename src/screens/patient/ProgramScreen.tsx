@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { NoProgramState } from "@/components/today/NoProgramState";
-import { ProgramOverview } from "@/components/today/ProgramOverview";
+import { OwnProgram } from "@/components/today/OwnProgram";
 import { Button } from "@/components/ui/Button";
 import { QueryView } from "@/components/ui/QueryView";
 import { Screen } from "@/components/ui/Screen";
@@ -48,7 +48,7 @@ function ProgramScreen(): ReactElement {
         skeleton={<SkeletonList leading="thumbnail" />}
       >
         {(program) =>
-          program ? <ProgramOverview program={program} /> : <NoProgramState />
+          program ? <OwnProgram program={program} /> : <NoProgramState />
         }
       </QueryView>
     </Screen>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { DraftBar } from "@/components/builder/DraftBar";
-import { LanguageToggle } from "@/components/library/LanguageToggle";
+import { ContentLanguageToggle } from "@/components/library/ContentLanguageToggle";
 import { LibraryBrowser } from "@/components/library/LibraryBrowser";
 import { AppText } from "@/components/ui/AppText";
 import { BackButton } from "@/components/ui/BackButton";
@@ -30,7 +30,7 @@ function ExercisePickerScreen(): ReactElement {
           >
             {t("builder.addExercises")}
           </AppText>
-          <LanguageToggle
+          <ContentLanguageToggle
             value={searchState.language}
             onChange={searchState.setLanguage}
           />

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { LanguageToggle } from "@/components/library/LanguageToggle";
+import { ContentLanguageToggle } from "@/components/library/ContentLanguageToggle";
 import { LibraryBrowser } from "@/components/library/LibraryBrowser";
 import { IconButton } from "@/components/ui/IconButton";
 import { Screen } from "@/components/ui/Screen";
@@ -16,7 +16,7 @@ function LibraryScreen(): ReactElement {
 
   const actions = (
     <>
-      <LanguageToggle
+      <ContentLanguageToggle
         value={searchState.language}
         onChange={searchState.setLanguage}
       />

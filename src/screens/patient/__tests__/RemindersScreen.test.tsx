@@ -5,7 +5,7 @@ import { setLanguage } from "@/context/language-preference";
 import { reminderActions } from "@/context/reminder-store";
 import { getDevice } from "@/device/services";
 import { navigationRef } from "@/navigation/navigation-ref";
-import { pressButton, pressControl } from "@test/controls";
+import { pickDate, pressButton, pressControl } from "@test/controls";
 import { buildPatientUser, buildProgram, PATIENT_ID } from "@test/factories";
 import { emitServerEvent } from "@test/fakes/socket";
 import { buildPage, mockRoute } from "@test/mock-server";
@@ -59,6 +59,14 @@ describe("with permission", () => {
     await act(async () => reminderActions.setTimes(["18:00", "07:30"]));
 
     await pressButton("Remove 6:00 PM");
+
+    await expectScheduledDates([new Date(2099, 0, 5, 7, 30)]);
+  });
+
+  it("follows an edited time", async () => {
+    await pressButton("Change 6:00 PM");
+
+    await pickDate(new Date(2027, 0, 4, 7, 30));
 
     await expectScheduledDates([new Date(2099, 0, 5, 7, 30)]);
   });

@@ -1,14 +1,8 @@
-import {
-  fireEventAsync,
-  screen,
-  waitFor,
-  within,
-} from "@testing-library/react-native";
+import { screen, waitFor, within } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
-import { Platform } from "react-native";
 
 import { getDevice } from "@/device/services";
-import { fillField, pressButton } from "@test/controls";
+import { fillField, pickDate, pressButton } from "@test/controls";
 import { buildPatient, buildTherapistUser, PATIENT_ID } from "@test/factories";
 import { buildErrorResponse, mockRoute } from "@test/mock-server";
 import { renderApp } from "@test/render-app";
@@ -35,13 +29,7 @@ async function renderFilledForm() {
   await renderApp({ user: buildTherapistUser(), route: "InvitePatient" });
   await fillField("Full name", "Sam Test");
   await pressButton("Date of birth");
-  await fireEventAsync(
-    screen.UNSAFE_getByType("DatePicker"),
-    "change",
-    new Date(1961, 2, 14)
-  );
-  // Android's dialog confirms by itself.
-  if (Platform.OS === "ios") await pressButton("Done");
+  await pickDate(new Date(1961, 2, 14));
 }
 
 async function renderInvite(overrides?) {

@@ -4,14 +4,16 @@ import { useTranslation } from "react-i18next";
 import { SegmentedTabs } from "@/components/ui/SegmentedTabs";
 import type { Language } from "@/i18n/language";
 
-type LanguageToggleProps = {
+type ContentLanguageToggleProps = {
   value: Language;
   onChange: (language: Language) => void;
 };
 
 const LANGUAGES: Language[] = ["en", "ar"];
 
-function LanguageToggle(props: LanguageToggleProps): ReactElement {
+function ContentLanguageToggle(
+  props: ContentLanguageToggleProps
+): ReactElement {
   const { t } = useTranslation();
 
   return (
@@ -27,4 +29,4 @@ function LanguageToggle(props: LanguageToggleProps): ReactElement {
   );
 }
 
-export { LanguageToggle };
+export { ContentLanguageToggle };

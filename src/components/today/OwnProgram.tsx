@@ -18,10 +18,10 @@ import { formatItemTotals, formatProgramPeriod } from "@/utils/program-text";
 
 import { TherapistNote } from "./TherapistNote";
 
-type ProgramOverviewProps = { program: Schemas["Program"] };
+type OwnProgramProps = { program: Schemas["Program"] };
 
 /** The patient's whole program. Each item opens its video and steps. */
-function ProgramOverview({ program }: ProgramOverviewProps): ReactElement {
+function OwnProgram({ program }: OwnProgramProps): ReactElement {
   const language = useLanguage();
   const navigation = useNavigation();
   const today = useToday();
@@ -83,4 +83,4 @@ const styles = StyleSheet.create({
   item: { padding: spacing.sm, paddingEnd: spacing.md },
 });
 
-export { ProgramOverview };
+export { OwnProgram };
