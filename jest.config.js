@@ -45,6 +45,9 @@ function createProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core idle, which on two cores runs the files one at a time.
+  maxWorkers: "100%",
+  workerIdleMemoryLimit: "1GB",
   projects: [
     createProject("ios", ["**/*.test.ts?(x)"]),
     // Only screens, components and device services can differ by platform.
