@@ -10,30 +10,17 @@ import {
 import { fillField, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { expireInvite } from "./support/invites";
+import { joinWithCode, signUpAsTherapist } from "./support/onboarding";
 import { assignProgram } from "./support/programs";
 
 const NO_PROGRAM_TEXT = "Your therapist hasn’t assigned a program yet";
-
-async function joinWithCode(page, code, password = PASSWORD) {
-  await pressButton(page, "I have an invite code");
-  await fillField(page, "Invite code", code);
-  await fillField(page, "Password", password);
-  await pressButton(page, "Join");
-}
 
 test("a new therapist signs up, completes the profile and sees no patients", async ({
   openApp,
 }) => {
   const page = await openApp();
 
-  await pressButton(page, "I’m a therapist");
-  await fillField(page, "Email", `${randomUUID()}@example.com`);
-  await fillField(page, "Password", PASSWORD);
-  await pressButton(page, "Create account");
-  await fillField(page, "Full name", "Maya Collins");
-  await fillField(page, "Profession", "Physiotherapist");
-  await fillField(page, "Clinic name", "Harbour Physio");
-  await pressButton(page, "Continue");
+  await signUpAsTherapist(page);
 
   await expect(page.getByText("No patients yet")).toBeVisible();
 });

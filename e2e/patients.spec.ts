@@ -5,12 +5,15 @@ import {
   invitePatient,
   PASSWORD,
 } from "./support/accounts";
-import { fillField, openTab, pressButton } from "./support/controls";
+import { openTab, pressButton } from "./support/controls";
 import { submitFeedback } from "./support/feedback";
 import { expect, test } from "./support/fixtures";
+import {
+  CODE_PATTERN,
+  readShownCode,
+  submitInviteForm,
+} from "./support/onboarding";
 import { assignProgram } from "./support/programs";
-
-const CODE_PATTERN = /^[A-Z0-9]{4} [A-Z0-9]{4}$/;
 
 let therapist;
 
@@ -33,8 +36,7 @@ function getPatientRow(page) {
 }
 
 async function redeemShownCode(page) {
-  await page.getByRole("img", { name: "QR code" }).waitFor();
-  const code = await page.getByText(CODE_PATTERN).last().textContent();
+  const code = await readShownCode(page);
   await callApi(null, "POST /invites/redeem", { code, password: PASSWORD });
 }
 
@@ -42,13 +44,8 @@ test("an invited patient gets an 8-character code and is listed as invited", asy
   openApp,
 }) => {
   const page = await openApp(therapist);
-  await pressButton(page, "Invite patient");
-  await fillField(page, "Full name", "Sam Test");
-  await pressButton(page, "Date of birth");
-  await page.locator("input[type=date]").fill("1961-03-14");
-  await pressButton(page, "Done");
 
-  await pressButton(page, "Create invite");
+  await submitInviteForm(page, "Sam Test");
 
   await expect(page.getByText(CODE_PATTERN)).toBeVisible();
   await pressButton(page, "Close");

@@ -1,5 +1,6 @@
 import { createPatient, createTherapist } from "./support/accounts";
 import {
+  addExercise,
   editProgram,
   fetchPrograms,
   openPatientDetail,
@@ -17,13 +18,6 @@ test.beforeEach(async () => {
   therapist = await createTherapist();
   patient = await createPatient(therapist);
 });
-
-async function addExercise(page, name) {
-  await page.getByRole("searchbox").fill(name);
-  await page
-    .getByRole("checkbox", { name: `Add ${name} to the program` })
-    .click();
-}
 
 async function openBuilder(openApp, buttonName) {
   const page = await openPatientDetail(openApp, therapist, patient);

@@ -85,6 +85,13 @@ captureScreen("patient-profile", async (fixtures) => {
   return waitForText(page, fixtures.t("patients.profile.signInId"));
 });
 
+captureScreen("patient-edit", async (fixtures) => {
+  const { page } = await openInvitedPatient(fixtures, LONG_NAME);
+  await openTab(page, fixtures.t("patients.tabs.profile"));
+  await pressButton(page, fixtures.t("patients.profile.edit"));
+  return waitForText(page, fixtures.t("patients.form.emailHint"));
+});
+
 captureScreen("patient-profile-archived", async (fixtures) => {
   const { page, therapist, patient } = await openInvitedPatient(
     fixtures,

@@ -96,6 +96,22 @@ captureScreen("clinic-admin", async (context) => {
   return page;
 });
 
+captureScreen("clinic-exercise-sharing", async (context) => {
+  const admin = await createTherapist({ clinicName: "Harbour Physio" });
+  await callApi(admin, "POST /exercises", {
+    nameEn: "Supported knee bend with a towel roll and a resistance band",
+    bodyRegion: "knee",
+  });
+  await callApi(admin, "POST /exercises", {
+    nameEn: "Pool walk",
+    nameAr: "المشي في المسبح",
+    bodyRegion: "whole_body",
+  });
+  const page = await openClinic(context, admin);
+  await page.getByRole("switch").last().click();
+  return page;
+});
+
 captureScreen("clinic-member-long-text", async (context) => {
   const { code } = await callApi(
     await createTherapist(LONG_PROFILE),

@@ -36,4 +36,17 @@ async function fetchPrograms(therapist, patient) {
     .results;
 }
 
-export { createTemplate, editProgram, fetchPrograms, openPatientDetail };
+async function addExercise(page, name) {
+  await page.getByRole("searchbox").fill(name);
+  await page
+    .getByRole("checkbox", { name: `Add ${name} to the program` })
+    .click();
+}
+
+export {
+  addExercise,
+  createTemplate,
+  editProgram,
+  fetchPrograms,
+  openPatientDetail,
+};
