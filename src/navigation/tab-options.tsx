@@ -60,6 +60,7 @@ function getTabOptions(
         weight={focused ? "semibold" : "regular"}
         color={focused ? "accentText" : "textMuted"}
         numberOfLines={1}
+        adjustsFontSizeToFit
         maxFontSizeMultiplier={maxFontScales.compact}
       >
         {label}

@@ -14,6 +14,7 @@ import { SpringPressable } from "@/components/ui/SpringPressable";
 import { sizes, spacing } from "@/constants/theme";
 import { draftActions, useDraftItem } from "@/context/program-draft-store";
 import { removeDraftItem } from "@/hooks/builder/draft-items";
+import { useIsLargeText } from "@/hooks/layout/large-text";
 import { createStyles } from "@/hooks/theme/styles";
 import { useLanguage } from "@/i18n/language";
 import { getItemErrors } from "@/utils/draft-validation";
@@ -45,6 +46,7 @@ function DraftItemCard({
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const item = useDraftItem(itemId);
 
   if (!item) return null;
@@ -64,7 +66,7 @@ function DraftItemCard({
             pressedScale={0.985}
             style={styles.summary}
           >
-            <ExerciseThumbnail url={exercise.thumbnailUrl} />
+            {!isLargeText && <ExerciseThumbnail url={exercise.thumbnailUrl} />}
             <View style={styles.texts}>
               <BilingualText
                 en={exercise.nameEn}

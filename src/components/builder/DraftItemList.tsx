@@ -11,8 +11,8 @@ import DraggableFlatList, {
   type RenderItemParams,
 } from "react-native-draggable-flatlist";
 import type { FlatList } from "react-native-gesture-handler";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
+import { KeyboardAvoidingArea } from "@/components/ui/KeyboardAvoidingArea";
 import { spacing } from "@/constants/theme";
 import { draftActions, useOpenDraft } from "@/context/program-draft-store";
 
@@ -70,11 +70,9 @@ function DraftItemList({
   // The list cannot take a keyboard-aware scroll view. A native one reveals its focused input
   // when it shrinks on Android, and when it adjusts its own insets on iOS.
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      automaticOffset
-      enabled={Platform.OS === "android"}
-      style={[styles.fill, isLocked && styles.locked]}
+    <KeyboardAvoidingArea
+      isEnabled={Platform.OS === "android"}
+      style={isLocked && styles.locked}
     >
       <DraggableFlatList
         ref={listRef}
@@ -97,7 +95,7 @@ function DraftItemList({
         style={styles.fill}
         contentContainerStyle={styles.content}
       />
-    </KeyboardAvoidingView>
+    </KeyboardAvoidingArea>
   );
 }
 

@@ -56,6 +56,9 @@ function SharedItemField({
 const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
+    columnGap: spacing.md,
     alignItems: "center",
     justifyContent: "space-between",
     minHeight: sizes.touchTarget,

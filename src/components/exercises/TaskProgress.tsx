@@ -1,3 +1,4 @@
+import { useKeepAwake } from "expo-keep-awake";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -22,6 +23,8 @@ function TaskProgress({
   const { t } = useTranslation();
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
+  // An automatic lock would suspend the app and fail a compression or an upload.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   return (
     <View style={styles.row}>

@@ -24,6 +24,8 @@ type LoopingVideoProps = {
 function configurePlayer(player: VideoPlayer): void {
   player.loop = true;
   player.muted = true;
+  // A loop never ends, so the default would keep the phone from ever locking.
+  player.keepScreenOnWhilePlaying = false;
   // Spoken cues and the user's music go on.
   player.audioMixingMode = "mixWithOthers";
 }

@@ -12,6 +12,7 @@ import { SpringPressable } from "@/components/ui/SpringPressable";
 import { UserText } from "@/components/ui/UserText";
 import { spacing } from "@/constants/theme";
 import { useOpenBuilder } from "@/hooks/builder/start-program";
+import { useIsLargeText } from "@/hooks/layout/large-text";
 import { useLanguage } from "@/i18n/language";
 import { createEditDraft } from "@/utils/program-draft";
 import { formatItemTotals, formatProgramPeriod } from "@/utils/program-text";
@@ -32,6 +33,8 @@ function ActiveProgramCard({
   const language = useLanguage();
   const navigation = useNavigation();
   const openBuilder = useOpenBuilder();
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const routeParams = { patientId: patient.id, programId: program.id };
 
   return (
@@ -41,12 +44,14 @@ function ActiveProgramCard({
         pressedScale={0.985}
         style={styles.summary}
       >
-        <View style={styles.row}>
+        <View style={rowStyle}>
           <ProgramStatusTag program={program} today={patient.today} />
           <AppText variant="label" color="textMuted" style={styles.fill}>
             {formatProgramPeriod(program, patient.today, language)}
           </AppText>
-          <Icon name="chevron-right" size={13} color="outline" />
+          {!isLargeText && (
+            <Icon name="chevron-right" size={13} color="outline" />
+          )}
         </View>
         <View>
           <UserText variant="heading">{program.title}</UserText>
@@ -56,7 +61,7 @@ function ActiveProgramCard({
         </View>
         <ThumbnailStrip items={program.items} />
       </SpringPressable>
-      <View style={styles.row}>
+      <View style={rowStyle}>
         <Button
           size="small"
           icon="pen"
@@ -70,6 +75,7 @@ function ActiveProgramCard({
           icon="print"
           label={t("programs.pdf")}
           onPress={() => navigation.navigate("ProgramPdf", routeParams)}
+          style={isLargeText && styles.fill}
         />
       </View>
     </Card>
@@ -80,7 +86,8 @@ const styles = StyleSheet.create({
   card: { gap: spacing.lg, padding: spacing.lg },
   summary: { gap: spacing.md },
   row: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  fill: { flex: 1 },
+  wrappingRow: { flexWrap: "wrap" },
+  fill: { flexGrow: 1, flexShrink: 1 },
 });
 
 export { ActiveProgramCard };

@@ -5,6 +5,7 @@ import type { Schemas } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { BilingualText } from "@/components/ui/BilingualText";
 import { spacing } from "@/constants/theme";
+import { useIsLargeText } from "@/hooks/layout/large-text";
 import { preventPhraseBreaks } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
 import { formatDosage } from "@/utils/dosage";
@@ -19,10 +20,11 @@ type ProgramItemSummaryProps = {
 /** An item's thumbnail, name, dosage, side and days, without a frame. */
 function ProgramItemSummary({ item }: ProgramItemSummaryProps): ReactElement {
   const language = useLanguage();
+  const isStacked = useIsLargeText();
   const { nameEn, nameAr, thumbnailUrl } = item.exercise;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.summary, !isStacked && styles.row]}>
       <ExerciseThumbnail url={thumbnailUrl} />
       <View style={styles.texts}>
         <BilingualText en={nameEn} ar={nameAr} weight="medium" />
@@ -38,14 +40,9 @@ function ProgramItemSummary({ item }: ProgramItemSummaryProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: "row",
-    alignItems: "center",
-    gap: spacing.md,
-  },
-  texts: { flex: 1 },
+  summary: { flexGrow: 1, flexShrink: 1, gap: spacing.md },
+  row: { flexDirection: "row", alignItems: "center" },
+  texts: { flexShrink: 1 },
 });
 
 export { ProgramItemSummary };
