@@ -9,6 +9,7 @@ import {
 import { fillField, openTab, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { readEmailedCode } from "./support/mail";
+import { CODE_PATTERN } from "./support/onboarding";
 import { assignProgram } from "./support/programs";
 
 const NEW_PASSWORD = "another-long-password";
@@ -27,7 +28,7 @@ test("a patient signs out and back in with the sign-in ID", async ({
   const patient = await createPatient(await createTherapist());
   const page = await openApp(patient);
   await openTab(page, "Settings");
-  const signInId = await page.getByText(/^[A-Z\d]{4} [A-Z\d]{4}$/).innerText();
+  const signInId = await page.getByText(CODE_PATTERN).innerText();
   await pressButton(page, "Sign out");
   await pressButton(page.getByRole("alertdialog"), "Sign out");
   await page.getByText("Already have an account?").waitFor();

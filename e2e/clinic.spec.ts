@@ -1,6 +1,7 @@
 import { callApi, createTherapist } from "./support/accounts";
 import { fillField, openTab, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
+import { CODE_PATTERN } from "./support/onboarding";
 
 async function openClinic(page) {
   await openTab(page, "Settings");
@@ -13,7 +14,7 @@ test("a colleague joins with the admin's code", async ({ openApp }) => {
     await openApp(await createTherapist({ clinicName: "Harbour Physio" }))
   );
   await pressButton(adminPage, "Invite a colleague");
-  const code = await adminPage.getByText(/^[A-Z\d]{4} [A-Z\d]{4}$/).innerText();
+  const code = await adminPage.getByText(CODE_PATTERN).innerText();
   const page = await openClinic(
     await openApp(await createTherapist({ displayName: "James Carter" }))
   );

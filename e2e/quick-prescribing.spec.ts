@@ -3,6 +3,7 @@ import {
   createTemplate,
   fetchPrograms,
   openPatientDetail,
+  pressAddButton,
 } from "./support/builder";
 import { openTab, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
@@ -18,12 +19,6 @@ async function createFavorites(therapist, favoriteCount) {
     results.map(({ id }) => callApi(therapist, `PUT /exercises/${id}/favorite`))
   );
   return results.map(({ nameEn }) => nameEn);
-}
-
-function pressAddButton(page, name) {
-  return page
-    .getByRole("checkbox", { name: `Add ${name} to the program` })
-    .click();
 }
 
 test("a template with one-sided exercises is assigned in 5 taps", async ({

@@ -36,11 +36,15 @@ async function fetchPrograms(therapist, patient) {
     .results;
 }
 
-async function addExercise(page, name) {
-  await page.getByRole("searchbox").fill(name);
-  await page
+function pressAddButton(page, name) {
+  return page
     .getByRole("checkbox", { name: `Add ${name} to the program` })
     .click();
+}
+
+async function addExercise(page, name) {
+  await page.getByRole("searchbox").fill(name);
+  await pressAddButton(page, name);
 }
 
 export {
@@ -49,4 +53,5 @@ export {
   editProgram,
   fetchPrograms,
   openPatientDetail,
+  pressAddButton,
 };

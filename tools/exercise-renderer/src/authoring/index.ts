@@ -6,14 +6,12 @@ export {
   FIST,
   FLAT_HAND,
   GRIPPING_HAND,
-  POINTING_HAND,
   RELAXED_HAND,
   SPREAD_HAND,
   THUMB_UP_HAND,
   createGrip,
   createHand,
   solveThumb,
-  type HandShape,
 } from "../pose/hand-shape";
 export { extendPosture } from "../pose/keyframes";
 export type {

@@ -174,7 +174,6 @@ const LONG_SITTING = extendPosture({
 export {
   HALF_KNEELING,
   HOOK_LYING,
-  KNEELING,
   LONG_SITTING,
   PRONE,
   PRONE_ON_ELBOWS,
@@ -184,5 +183,4 @@ export {
   STANDING,
   STANDING_PINNED,
   SUPINE,
-  restLegOnHeel,
 };

@@ -55,4 +55,4 @@ function formatReport(id: string, violations: Violation[]): string {
   return `${violations.length > 0 ? "FAIL" : "PASS"} ${id}${lines.join("")}`;
 }
 
-export { type Violation, formatReport, validateStage };
+export { formatReport, validateStage };

@@ -228,4 +228,4 @@ function formatCue(cue: Cue, context: CueContext): string {
   }
 }
 
-export { type CueContext, formatCue };
+export { formatCue };

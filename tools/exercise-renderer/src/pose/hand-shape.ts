@@ -174,12 +174,7 @@ const RELAXED_HAND = createGrip(0.22);
 const GRIPPING_HAND = createGrip(1);
 const FIST = createHand({ curl: [85, 100, 60], spread: 0, thumb: "wrap" });
 const SPREAD_HAND = createHand({ curl: [0, 0, 0], spread: 1, thumb: "out" });
-const POINTING_HAND = createHand({
-  curl: [85, 100, 60],
-  index: [3, 3, 3],
-  spread: 0,
-  thumb: "wrap",
-});
+
 const THUMB_UP_HAND = createHand({
   curl: [85, 100, 60],
   spread: 0,
@@ -192,7 +187,6 @@ export {
   FLAT_HAND,
   GRIPPING_HAND,
   type HandShape,
-  POINTING_HAND,
   RELAXED_HAND,
   SPREAD_HAND,
   THUMB_UP_HAND,

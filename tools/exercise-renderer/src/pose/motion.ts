@@ -182,4 +182,4 @@ function mirrorFigure({ pose, bones }: Figure): Figure {
   };
 }
 
-export { type Motion, type Solution, createMotion, mirrorFigure };
+export { type Motion, createMotion, mirrorFigure };

@@ -177,7 +177,6 @@ type Figure = { pose: Pose<number>; bones: Bones };
 
 export {
   type AnchorPose,
-  type Angle,
   type ArmPose,
   type AxialBone,
   type AxialLandmark,
@@ -192,8 +191,6 @@ export {
   type LegPose,
   type LimbBone,
   type LimbLandmark,
-  type NeckPose,
-  type PelvisPose,
   type Point,
   type Pose,
   type RelativeBone,
