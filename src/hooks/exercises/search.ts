@@ -18,7 +18,7 @@ type Exercise = Schemas["Exercise"];
 /** Null stands for an empty query, for which no request is sent. */
 type SearchPage = Schemas["PaginatedExerciseList"] | null;
 
-const DEBOUNCE_DELAY_MS = 150;
+const DEBOUNCE_DELAY_MS = 100;
 
 function flattenPages({ pages }: InfiniteData<SearchPage>): Exercise[] | null {
   return pages[0] ? pages.flatMap((page) => page?.results ?? []) : null;
