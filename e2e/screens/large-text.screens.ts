@@ -1,8 +1,9 @@
 import { signInToDemo } from "../support/accounts";
 import { fillField, openTab, pressButton } from "../support/controls";
-import { stallRequests } from "../support/network";
+import { blockServer, stallRequests } from "../support/network";
 import { openAsPatient, waitForText } from "../support/patient-screens";
 import { captureScreen } from "../support/screen-capture";
+import { restartApp } from "../support/storage";
 
 const FONT_SCALE = 2;
 
@@ -107,6 +108,13 @@ captureLargeText("sign-out-dialog", "layla", async (page, t) => {
 captureLargeText("today", "layla", (page, t) =>
   waitForText(page, t("dosage.side.right"))
 );
+
+captureLargeText("today-unreachable", "layla", async (page, t) => {
+  await waitForText(page, t("dosage.side.right"));
+  await blockServer(page);
+  await restartApp(page);
+  await waitForText(page, t("common.connection.unreachable"));
+});
 
 captureLargeText("program", "layla", async (page, t) => {
   await openTab(page, t("navigation.program"));

@@ -8,7 +8,7 @@ import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
 import { Tag } from "@/components/ui/Tag";
 import { UserText } from "@/components/ui/UserText";
-import { spacing } from "@/constants/theme";
+import { maxFontScales, spacing } from "@/constants/theme";
 import { useUser } from "@/context/user-context";
 
 function ProfileCard(): ReactElement {
@@ -24,7 +24,12 @@ function ProfileCard(): ReactElement {
           {displayName}
         </UserText>
         {profile && (
-          <UserText variant="label" color="textMuted" numberOfLines={2}>
+          <UserText
+            variant="label"
+            color="textMuted"
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScales.heading}
+          >
             {profile.profession}
           </UserText>
         )}

@@ -6,7 +6,14 @@ import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { IconButton } from "@/components/ui/IconButton";
 import { SpringPressable } from "@/components/ui/SpringPressable";
-import { radius, sizes, spacing, type Tone, tones } from "@/constants/theme";
+import {
+  maxFontScales,
+  radius,
+  sizes,
+  spacing,
+  type Tone,
+  tones,
+} from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/app/announcement";
 import { useIsLargeText } from "@/hooks/layout/large-text";
 import { useColors } from "@/hooks/theme/colors";
@@ -19,6 +26,8 @@ type BannerProps = {
   icon?: IconName;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
+  /** Limits the text scale, for a banner that does not scroll away. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -37,12 +46,18 @@ function Banner({
   icon = DEFAULT_ICONS[tone],
   action,
   onDismiss,
+  isCompact = false,
   style,
 }: BannerProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const isActionBelow = useIsLargeText() && !!action;
+  const isActionBelow = useIsLargeText() && !!action && !isCompact;
   const { foreground, background } = tones[tone];
+  const textProps = {
+    variant: "label",
+    color: foreground,
+    maxFontSizeMultiplier: maxFontScales[isCompact ? "compact" : "default"],
+  } as const;
   useAnnouncement(tone === "danger" ? joinDetails([title, message]) : null);
 
   return (
@@ -63,13 +78,11 @@ function Banner({
         <Icon name={icon} size={15} color={foreground} />
         <View style={styles.texts}>
           {!!title && (
-            <AppText variant="label" weight="semibold" color={foreground}>
+            <AppText {...textProps} weight="semibold">
               {title}
             </AppText>
           )}
-          <AppText variant="label" color={foreground}>
-            {message}
-          </AppText>
+          <AppText {...textProps}>{message}</AppText>
         </View>
       </View>
       {action && (
@@ -77,12 +90,7 @@ function Banner({
           onPress={() => action.onPress()}
           style={[styles.action, isActionBelow && styles.fullWidth]}
         >
-          <AppText
-            variant="label"
-            weight="semibold"
-            color={foreground}
-            align="center"
-          >
+          <AppText {...textProps} weight="semibold" align="center">
             {action.label}
           </AppText>
         </SpringPressable>

@@ -17,6 +17,7 @@ function ConnectionBanner(): ReactElement | null {
   const retryAction = { label: t("common.retry"), onPress: retryConnection };
   return (
     <Banner
+      isCompact
       icon="cloud"
       message={t(`common.connection.${status}`)}
       action={status === "unreachable" ? retryAction : undefined}
