@@ -1,12 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import type { Schemas } from "@/api/types";
-import { MediaImage } from "@/components/media/MediaImage";
+import { ExerciseThumbnail } from "@/components/programs/ExerciseThumbnail";
 import { SwitchRow } from "@/components/ui/SwitchRow";
 import { Tag } from "@/components/ui/Tag";
-import { radius } from "@/constants/theme";
 import { useSetExerciseSharing } from "@/hooks/exercises/exercise-sharing";
 import { useLanguage } from "@/i18n/language";
 import { pickTranslation } from "@/utils/bilingual";
@@ -25,9 +23,7 @@ function ExerciseSharingRow({
 
   return (
     <SwitchRow
-      leading={
-        <MediaImage url={exercise.thumbnailUrl} style={styles.thumbnail} />
-      }
+      leading={<ExerciseThumbnail url={exercise.thumbnailUrl} width={56} />}
       title={name.text}
       tag={name.isFallback && <Tag label={t("common.englishTag")} />}
       value={
@@ -41,9 +37,5 @@ function ExerciseSharingRow({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  thumbnail: { width: 56, height: 42, borderRadius: radius.cell },
-});
 
 export { ExerciseSharingRow };
