@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "@/components/ui/IconButton";
 import { SheetScrollView } from "@/components/ui/SheetScrollView";
 import { UserText } from "@/components/ui/UserText";
-import { spacing } from "@/constants/theme";
+import { radius, spacing } from "@/constants/theme";
 import { IsInsideSheetContext } from "@/context/sheet-context";
 import { useMeasuredHeight } from "@/hooks/layout/measured-height";
 import { createStyles } from "@/hooks/theme/styles";
@@ -88,7 +88,12 @@ function SheetContent({
 }
 
 const useStyles = createStyles((colors) => ({
-  container: { flex: 1 },
+  container: {
+    flex: 1,
+    overflow: "hidden",
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
   content: {
     gap: spacing.lg,
     paddingTop: HANDLE_AREA_HEIGHT,
