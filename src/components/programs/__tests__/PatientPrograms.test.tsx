@@ -14,6 +14,7 @@ import { buildPage, mockRoute } from "@test/mock-server";
 import { buildDraft, buildTemplate } from "@test/program-factories";
 import { mockPatientPrograms } from "@test/program-screens";
 import { renderApp } from "@test/render-app";
+import { fakeListTimers } from "@test/timers";
 
 async function renderProgramsTab(serverData?) {
   mockPatientPrograms(serverData);
@@ -23,6 +24,8 @@ async function renderProgramsTab(serverData?) {
     params: { patientId: PATIENT_ID, tab: "programs" },
   });
 }
+
+beforeEach(fakeListTimers);
 
 it.each([
   ["draft", "Drafts"],

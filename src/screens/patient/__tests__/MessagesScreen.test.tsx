@@ -16,6 +16,7 @@ import { emitServerEvent } from "@test/fakes/socket";
 import { buildAttachmentFields, buildMessage } from "@test/message-factories";
 import { buildErrorResponse, buildPage, mockRoute } from "@test/mock-server";
 import { renderApp } from "@test/render-app";
+import { fakeListTimers } from "@test/timers";
 
 jest.mock("@/device/image-compression", () => ({
   compressImage: async (uri) => ({
@@ -60,6 +61,8 @@ function emitThreadEvent(eventName) {
 function setNetwork(hasNetwork) {
   return act(async () => setHasNetwork(hasNetwork));
 }
+
+beforeEach(fakeListTimers);
 
 beforeEach(() => {
   mockMessages();

@@ -13,6 +13,7 @@ import {
 import { buildPage, mockRoute } from "@test/mock-server";
 import { buildDraft, buildDraftItem } from "@test/program-factories";
 import { renderApp } from "@test/render-app";
+import { fakeListTimers } from "@test/timers";
 
 const exercise = buildExercise();
 
@@ -33,6 +34,8 @@ async function renderExerciseDetail({
     params: { exerciseId: exercise.id },
   });
 }
+
+beforeEach(fakeListTimers);
 
 it("asks for the patient when no draft is open", async () => {
   await renderExerciseDetail();

@@ -15,6 +15,7 @@ import {
 } from "@test/message-factories";
 import { buildErrorResponse, buildPage, mockRoute } from "@test/mock-server";
 import { renderApp } from "@test/render-app";
+import { fakeListTimers } from "@test/timers";
 
 function openInbox(...threads) {
   mockRoute("GET /threads", buildPage(threads));
@@ -24,6 +25,8 @@ function openInbox(...threads) {
     params: { screen: "Inbox" },
   });
 }
+
+beforeEach(fakeListTimers);
 
 it("describes a thread with its unread count and latest message", async () => {
   const lastMessage = buildMessage({

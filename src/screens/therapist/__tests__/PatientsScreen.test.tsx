@@ -5,6 +5,7 @@ import { buildTherapistUser } from "@test/factories";
 import { buildPage, mockRoute } from "@test/mock-server";
 import { buildPatientSummary } from "@test/progress-factories";
 import { renderApp } from "@test/render-app";
+import { fakeListTimers } from "@test/timers";
 
 async function renderPatients(patients, archivedPatients = []) {
   mockRoute("GET /patient-summaries", ({ query }) =>
@@ -12,6 +13,8 @@ async function renderPatients(patients, archivedPatients = []) {
   );
   await renderApp({ user: buildTherapistUser() });
 }
+
+beforeEach(fakeListTimers);
 
 it("asks a new therapist to invite a patient", async () => {
   await renderPatients([]);

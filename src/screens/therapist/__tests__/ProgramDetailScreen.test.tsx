@@ -17,6 +17,7 @@ import {
 } from "@test/program-factories";
 import { mockPatientPrograms } from "@test/program-screens";
 import { renderApp } from "@test/render-app";
+import { fakeListTimers } from "@test/timers";
 
 async function renderProgramDetail(programs) {
   mockPatientPrograms({ programs });
@@ -42,6 +43,8 @@ async function openTemplateSheet() {
   await pressButton("More actions");
   await pressButton(/Save as template/);
 }
+
+beforeEach(fakeListTimers);
 
 it("shows what the latest version changed", async () => {
   mockDosageEdit();

@@ -11,6 +11,7 @@ import { buildErrorResponse, buildPage, mockRoute } from "@test/mock-server";
 import { buildTemplate } from "@test/program-factories";
 import { buildPatientSummary } from "@test/progress-factories";
 import { renderApp } from "@test/render-app";
+import { fakeListTimers } from "@test/timers";
 
 const admin = buildTherapistUser({
   profile: buildProfile({ isClinicAdmin: true }),
@@ -21,6 +22,8 @@ async function openTemplate(template = buildTemplate(), user = admin) {
   await renderApp({ user, route: "Templates" });
   await pressButton(/Knee starter/);
 }
+
+beforeEach(fakeListTimers);
 
 it("explains how to make a template when there is none", async () => {
   mockRoute("GET /templates", buildPage([]));
