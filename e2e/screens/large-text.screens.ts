@@ -1,5 +1,10 @@
 import { signInToDemo } from "../support/accounts";
-import { fillField, openTab, pressButton } from "../support/controls";
+import {
+  fillField,
+  openTab,
+  pressButton,
+  waitForText,
+} from "../support/controls";
 import { blockServer, stallRequests } from "../support/network";
 import { openAsPatient, waitForText } from "../support/patient-screens";
 import { captureScreen } from "../support/screen-capture";

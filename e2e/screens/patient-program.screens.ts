@@ -1,5 +1,5 @@
 import { signInToDemo } from "../support/accounts";
-import { openTab } from "../support/controls";
+import { openTab, waitForText } from "../support/controls";
 import {
   openAsPatient,
   SAMPLE_NOTES,

@@ -4,7 +4,7 @@ import {
   invitePatient,
   signInToDemo,
 } from "../support/accounts";
-import { openTab, pressButton } from "../support/controls";
+import { openTab, pressButton, waitForText } from "../support/controls";
 import { failRequests, stallRequests } from "../support/network";
 import { waitForText } from "../support/patient-screens";
 import { captureScreen } from "../support/screen-capture";

@@ -1,4 +1,4 @@
-import { pressButton } from "../support/controls";
+import { pressButton, waitForText } from "../support/controls";
 import {
   openAsPatient,
   SAMPLE_NOTES,

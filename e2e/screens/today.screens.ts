@@ -2,7 +2,7 @@ import { addCalendarDays } from "@/utils/calendar-date";
 
 import { signInToDemo } from "../support/accounts";
 import { editProgram } from "../support/builder";
-import { pressButton } from "../support/controls";
+import { pressButton, waitForText } from "../support/controls";
 import { API_URL } from "../support/environment";
 import { chooseScores, submitTodayFeedback } from "../support/feedback-sheet";
 import { failRequests, stallRequests } from "../support/network";

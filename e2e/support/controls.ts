@@ -11,4 +11,9 @@ function openTab(page, name) {
   return page.getByRole("tab", { name }).click();
 }
 
-export { fillField, openTab, pressButton };
+async function waitForText(page, text) {
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
+  return page;
+}
+
+export { fillField, openTab, pressButton, waitForText };

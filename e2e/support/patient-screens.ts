@@ -20,9 +20,4 @@ async function openAsPatient(
   return { page, therapist, program };
 }
 
-async function waitForText(page, text) {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  return page;
-}
-
-export { openAsPatient, SAMPLE_NOTES, waitForText };
+export { openAsPatient, SAMPLE_NOTES };
