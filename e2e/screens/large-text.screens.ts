@@ -6,7 +6,7 @@ import {
   waitForText,
 } from "../support/controls";
 import { blockServer, stallRequests } from "../support/network";
-import { openAsPatient, waitForText } from "../support/patient-screens";
+import { openAsPatient } from "../support/patient-screens";
 import { captureScreen } from "../support/screen-capture";
 import { restartApp } from "../support/storage";
 

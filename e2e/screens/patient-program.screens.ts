@@ -1,10 +1,6 @@
 import { signInToDemo } from "../support/accounts";
 import { openTab, waitForText } from "../support/controls";
-import {
-  openAsPatient,
-  SAMPLE_NOTES,
-  waitForText,
-} from "../support/patient-screens";
+import { openAsPatient, SAMPLE_NOTES } from "../support/patient-screens";
 import { captureScreen } from "../support/screen-capture";
 
 captureScreen("patient-program", async ({ openApp, t }) => {

@@ -1,9 +1,5 @@
 import { pressButton, waitForText } from "../support/controls";
-import {
-  openAsPatient,
-  SAMPLE_NOTES,
-  waitForText,
-} from "../support/patient-screens";
+import { openAsPatient, SAMPLE_NOTES } from "../support/patient-screens";
 import { captureScreen } from "../support/screen-capture";
 
 /** Opens the player on the second of two items. The first one is checked. */

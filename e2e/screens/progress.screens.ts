@@ -5,7 +5,6 @@ import {
 } from "../support/accounts";
 import { openTab, pressButton, waitForText } from "../support/controls";
 import { failRequests, stallRequests } from "../support/network";
-import { waitForText } from "../support/patient-screens";
 import { captureScreen } from "../support/screen-capture";
 
 async function openDemoProgress({ openApp, t }, name) {

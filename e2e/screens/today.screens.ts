@@ -6,11 +6,7 @@ import { pressButton, waitForText } from "../support/controls";
 import { API_URL } from "../support/environment";
 import { chooseScores, submitTodayFeedback } from "../support/feedback-sheet";
 import { failRequests, stallRequests } from "../support/network";
-import {
-  openAsPatient,
-  SAMPLE_NOTES,
-  waitForText,
-} from "../support/patient-screens";
+import { openAsPatient, SAMPLE_NOTES } from "../support/patient-screens";
 import { captureScreen } from "../support/screen-capture";
 
 // A new account's time zone is UTC.
