@@ -97,6 +97,8 @@ const fileStorage: FileStorage = {
   downloadFile: copyFile,
   uploadFile,
   deleteFile,
+  // A browser keeps picked files in memory.
+  deleteTemporaryMedia: async () => {},
   async deleteDirectory(directoryPath) {
     await Promise.all(listPaths(directoryPath).map(deleteFile));
   },

@@ -76,6 +76,7 @@ async function clearDeviceContent(userId: string): Promise<void> {
   await Promise.all([
     fileStorage.deleteDirectory(getAccountDirectory(userId, "media")),
     fileStorage.deleteDirectory(getAccountDirectory(userId, "exports")),
+    fileStorage.deleteTemporaryMedia(),
     notificationScheduler.cancelAll(),
     Image.clearDiskCache(),
   ]);

@@ -28,7 +28,13 @@ type FileStorage = {
   uploadFile: (request: UploadRequest) => Promise<UploadResponse>;
   deleteFile: (path: string) => Promise<void>;
   deleteDirectory: (directoryPath: string) => Promise<void>;
+  /** Deletes the copies that picking, compressing and downloading media leave in the cache. */
+  deleteTemporaryMedia: () => Promise<void>;
 };
+
+// The directories of expo-image-picker and expo-image-manipulator, and loose photos and videos.
+const TEMPORARY_MEDIA_PATTERN =
+  /^(ImagePicker|ImageManipulator|.+\.(jpg|mp4))$/;
 
 function getFile(path: string): File {
   return new File(Paths.document, path);
@@ -87,6 +93,12 @@ const fileStorage: FileStorage = {
   async deleteDirectory(directoryPath) {
     const directory = new Directory(Paths.document, directoryPath);
     if (directory.exists) directory.delete();
+  },
+
+  async deleteTemporaryMedia() {
+    for (const entry of Paths.cache.list()) {
+      if (TEMPORARY_MEDIA_PATTERN.test(entry.name)) entry.delete();
+    }
   },
 };
 

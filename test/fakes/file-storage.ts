@@ -21,6 +21,7 @@ function createFileStorage() {
       );
       return { status: response.status, body: await response.text() };
     }),
+    deleteTemporaryMedia: jest.fn(async () => {}),
     deleteFile: async (path) => void files.delete(path),
     deleteDirectory: async (directoryPath) =>
       listPaths(directoryPath).forEach((path) => files.delete(path)),

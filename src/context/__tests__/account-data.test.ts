@@ -115,6 +115,12 @@ describe("after a forced sign-out", () => {
     ]);
   });
 
+  it("has deleted the temporary copies of picked media", () => {
+    expect(getDevice().fileStorage.deleteTemporaryMedia).toHaveBeenCalledTimes(
+      1
+    );
+  });
+
   it("has cancelled the reminders", () => {
     expect(getDevice().notificationScheduler.cancelAll).toHaveBeenCalledTimes(
       1

@@ -116,3 +116,20 @@ it.each(["deleteFile", "deleteDirectory"])(
     await expect(fileStorage[methodName]("missing")).resolves.toBeUndefined();
   }
 );
+
+it.each([
+  ["ImagePicker/picked.heic", false],
+  ["ImageManipulator/resized.jpg", false],
+  ["compressed.mp4", false],
+  ["ExponentAsset-font.ttf", true],
+])(
+  "after deleting temporary media, %s exists: %s",
+  async (path, expectedExistence) => {
+    const file = new File(Paths.cache, path);
+    file.create({ intermediates: true });
+
+    await fileStorage.deleteTemporaryMedia();
+
+    expect(file.exists).toBe(expectedExistence);
+  }
+);
