@@ -59,9 +59,10 @@ const programs = {
   changes: {
     added: "تمت إضافة «{{name}}»",
     removed: "تمت إزالة «{{name}}»",
-    itemValue: "{{name}}: {{next}} (سابقًا: {{previous}})",
-    itemNote: "{{name}}: ملاحظة جديدة «\u2068{{note}}\u2069»",
-    itemNoteRemoved: "{{name}}: أُزيلت الملاحظة",
+    // Android takes the direction from the first letter, so U+200F precedes a name that may be English.
+    itemValue: "\u200F{{name}}: {{next}} (سابقًا: {{previous}})",
+    itemNote: "\u200F{{name}}: ملاحظة جديدة «\u2068{{note}}\u2069»",
+    itemNoteRemoved: "\u200F{{name}}: أُزيلت الملاحظة",
     reordered: "تغيّر ترتيب التمارين",
     title: "تغيّر العنوان إلى «\u2068{{title}}\u2069»",
     notes: "ملاحظات جديدة للبرنامج: «\u2068{{notes}}\u2069»",

@@ -35,6 +35,7 @@ const taxonomy = {
     balance_pad: "وسادة توازن",
     putty: "معجون تمارين",
     rubber_band: "رباط مطاطي",
+    walking_aid: "أداة مساعدة للمشي",
   },
   noEquipment: "دون أدوات",
   position: {

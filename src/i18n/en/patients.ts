@@ -66,7 +66,8 @@ const patients = {
     dob: "Date of birth",
     dobRequired: "Choose the date of birth.",
     email: "Email",
-    emailHint: "Invite codes are emailed to this address.",
+    emailHint:
+      "Invite codes are emailed here. Changing the address replaces an unused code.",
     phone: "Phone",
     phoneInvalid: "Enter a phone number with 6 to 15 digits.",
     language: "Language",

@@ -35,6 +35,7 @@ const taxonomy = {
     balance_pad: "Balance pad",
     putty: "Putty",
     rubber_band: "Rubber band",
+    walking_aid: "Walking aid",
   },
   noEquipment: "No equipment",
   position: {
