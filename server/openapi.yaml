@@ -433,6 +433,7 @@ paths:
             - strap
             - table
             - towel
+            - walking_aid
             - wall
         explode: true
         style: form
@@ -2488,6 +2489,7 @@ components:
       - balance_pad
       - putty
       - rubber_band
+      - walking_aid
       type: string
     Error:
       type: object
@@ -2650,7 +2652,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Equipment'
-          maxItems: 20
+          maxItems: 21
         mediaKeys:
           type: array
           items:
@@ -3529,7 +3531,7 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/Equipment'
-          maxItems: 20
+          maxItems: 21
         mediaKeys:
           type: array
           items:

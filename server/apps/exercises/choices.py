@@ -48,6 +48,7 @@ class Equipment(models.TextChoices):
     BALANCE_PAD = "balance_pad"
     PUTTY = "putty"
     RUBBER_BAND = "rubber_band"
+    WALKING_AID = "walking_aid"
 
 
 class StartingPosition(models.TextChoices):

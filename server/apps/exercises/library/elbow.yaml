@@ -225,3 +225,20 @@
       - أدِر ذراعك للداخل واثنِ رسغك حتى تتجه راحة يدك للأعلى خلفك.
       - حرّك ذراعك برفق قليلًا للخلف وبعيدًا عن جسمك.
       - عُد ببطء وأرخِ رسغك.
+
+- id: armchair-push-up
+  name: { en: Armchair push-up, ar: رفع الجسم بالذراعين عن الكرسي }
+  position: sitting
+  equipment: [chair]
+  aliases:
+    en: [chair push-up, seated press-up, armchair dip, seated triceps dip]
+    ar: [الضغط على مسندي الكرسي, تمرين الترايسبس على الكرسي]
+  steps:
+    en:
+      - Sit in a sturdy armchair with your feet flat and your hands on the armrests.
+      - Push down and straighten your elbows to lift your bottom off the seat.
+      - Bend your elbows to sit down slowly.
+    ar:
+      - اجلس على كرسي ثابت وقدماك على الأرض ويداك على مسندي الذراعين.
+      - ادفع إلى الأسفل وافرد مرفقيك لترفع جسمك عن المقعد.
+      - اثنِ مرفقيك لتجلس ببطء.

@@ -732,3 +732,41 @@
       - اسحب الحزام لتقرّب كعبك من الأرداف.
       - أبقِ حوضك ملامسًا للبساط.
       - اثبت، ثم أنزل ساقك ببطء.
+
+- id: reverse-lunge
+  name: { en: Reverse lunge, ar: الاندفاع الخلفي }
+  position: standing
+  equipment: []
+  aliases:
+    en: [backward lunge, step-back lunge, rear lunge]
+    ar: [لانجز خلفي, الطعن الخلفي, خطوة لورا مع نزول]
+  steps:
+    en:
+      - Stand tall with your hands on your hips.
+      - Take a long step backward and bend both knees.
+      - Keep your front knee in line with your toes.
+      - Push through the front foot to stand up again.
+    ar:
+      - قف معتدلًا ويداك على خصرك.
+      - اخطُ خطوة طويلة إلى الخلف واثنِ ركبتيك.
+      - أبقِ الركبة الأمامية باتجاه أصابع القدم.
+      - ادفع بالقدم الأمامية لتعود إلى الوقوف.
+
+- id: nordic-curl
+  name: { en: Nordic curl, ar: تمرين نورديك لخلف الفخذ }
+  position: kneeling
+  equipment: [mat, strap]
+  aliases:
+    en: [Nordic hamstring exercise, NHE, Nordics, eccentric hamstring lower]
+    ar: [نورديك, التمرين الإسكندنافي, نوردك للعضلة الخلفية]
+  steps:
+    en:
+      - Kneel upright on a mat with your ankles held down firmly by a strap or a helper.
+      - Lean forward slowly from your knees, keeping your hips and back straight.
+      - Catch yourself on your hands.
+      - Push off the mat to kneel upright again.
+    ar:
+      - اجثُ على ركبتيك فوق بساط مع تثبيت كاحليك جيدًا بحزام أو بمساعدة شخص.
+      - مِل إلى الأمام ببطء من ركبتيك مع إبقاء الوركين والظهر على استقامة واحدة.
+      - استقبل الأرض بيديك.
+      - ادفع البساط بيديك لتعود إلى وضع البداية.

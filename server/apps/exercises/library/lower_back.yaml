@@ -425,3 +425,20 @@
       - قف وقدماك متباعدتان ويداك على خصرك.
       - أدِر جذعك ببطء إلى أحد الجانبين مع إبقاء حوضك للأمام.
       - عُد إلى المنتصف، ثم استدر إلى الجانب الآخر.
+
+- id: femoral-nerve-glide
+  name: { en: Femoral nerve glide, ar: انزلاق العصب الفخذي }
+  position: prone
+  equipment: [mat]
+  aliases:
+    en: [femoral nerve slider, femoral nerve flossing, femoral neurodynamic mobilisation]
+    ar: [تحريك العصب الفخذي, تمرين عصب الفخذ]
+  steps:
+    en:
+      - Lie on your front, propped on your forearms, with your head lowered.
+      - Bend one knee as you lift your head to look ahead.
+      - Lower your foot and your head together in a smooth movement.
+    ar:
+      - استلقِ على بطنك مستندًا إلى ساعديك ورأسك منخفض.
+      - اثنِ إحدى ركبتيك وارفع رأسك في الوقت نفسه لتنظر أمامك.
+      - أنزل قدمك ورأسك معًا بحركة سلسة.

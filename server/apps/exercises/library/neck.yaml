@@ -443,3 +443,20 @@
       - اجلس وارفع إبهامك بمستوى عينيك على بُعد ذراع.
       - قرّب إبهامك من أنفك ببطء مع تركيز عينيك عليه.
       - توقف قبل أن تراه مزدوجًا، ثم أبعده من جديد.
+
+- id: controlled-jaw-opening
+  name: { en: Controlled jaw opening, ar: فتح الفك بتحكم }
+  position: sitting
+  equipment: [chair]
+  aliases:
+    en: [TMJ exercise, temporomandibular opening, mouth opening, Rocabado, goldfish exercise]
+    ar: [تمرين مفصل الفك, فتح الفم, تمرين الحنك]
+  steps:
+    en:
+      - Sit tall and rest the tip of your tongue on the roof of your mouth.
+      - Open your mouth slowly, keeping your tongue in place.
+      - Keep your chin moving in a straight line, then close gently.
+    ar:
+      - اجلس معتدلًا وضع طرف لسانك على سقف فمك.
+      - افتح فمك ببطء مع إبقاء لسانك في مكانه.
+      - حرّك ذقنك في خط مستقيم، ثم أغلق فمك برفق.

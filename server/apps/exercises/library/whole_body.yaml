@@ -622,13 +622,13 @@
     ar: [حركة إبلي, إرجاع كريستالات الأذن, مناورة الدوار الموضعي]
   steps:
     en:
-      - Sit on a bed and turn your head halfway toward the side your therapist chose.
+      - Sit on a bed and turn your head halfway toward the side your therapist chose. If the pictures show the other side, mirror every move.
       - Lie back quickly with a pillow under your shoulders and your head still turned, and wait.
       - Without lifting your head, turn it halfway toward the other side, and wait.
       - Roll onto the side you now face, so your nose points toward the bed, and wait.
       - Sit up slowly on that edge of the bed and stay until you feel steady.
     ar:
-      - اجلس على السرير وأدِر رأسك نصف التفاتة نحو الجهة التي حدّدها معالجك.
+      - اجلس على السرير وأدِر رأسك نصف التفاتة نحو الجهة التي حدّدها معالجك. إن أظهرت الصور الجهة الأخرى فاعكس جهة كل حركة.
       - استلقِ على ظهرك بسرعة والوسادة تحت كتفيك ورأسك ما زال ملتفتًا، وانتظر.
       - أدِر رأسك دون رفعه نصف التفاتة نحو الجهة الأخرى، وانتظر.
       - انقلب على جنبك في تلك الجهة ليتجه أنفك نحو السرير، وانتظر.
@@ -726,3 +726,58 @@
       - قف بجانب كرسي وأمسك بظهره.
       - اخطُ خطوة ثابتة إلى الخلف وحمّل وزنك على تلك القدم.
       - اخطُ إلى الأمام لتضمّ قدميك من جديد.
+
+- id: walk-with-frame
+  name: { en: Walking with a frame, ar: المشي بالمشاية }
+  position: standing
+  equipment: [walking_aid]
+  aliases:
+    en: [walker, Zimmer frame, walking frame, gait training with a walker]
+    ar: [ووكر, مشاية, المشي بالووكر, إطار المشي]
+  steps:
+    en:
+      - Stand tall and hold both handles of the frame.
+      - Move the frame a short way ahead and set all its legs on the floor.
+      - Step toward the frame with the leg your therapist chose.
+      - Press on the handles and bring your other foot level with it.
+    ar:
+      - قف معتدلًا وأمسك بمقبضي المشاية.
+      - قدّم المشاية مسافة قصيرة وثبّت جميع قوائمها على الأرض.
+      - اخطُ نحو المشاية بالساق التي حدّدها معالجك.
+      - اضغط على المقبضين وقدّم القدم الأخرى إلى جانبها.
+
+- id: walk-with-stick
+  name: { en: Walking with a stick, ar: المشي بالعصا }
+  position: standing
+  equipment: [walking_aid]
+  aliases:
+    en: [walking with a cane, walking stick, single point cane, SPC, cane gait training]
+    ar: [المشي بالعصاية, عكازة, عصا المشي]
+  steps:
+    en:
+      - Hold the stick in the hand opposite the leg your therapist chose.
+      - Move the stick and that leg forward together.
+      - Press on the stick and step past it with your other leg.
+    ar:
+      - أمسك العصا باليد المعاكسة للساق التي حدّدها معالجك.
+      - قدّم العصا وتلك الساق معًا.
+      - استند إلى العصا وتجاوزها بخطوة بالساق الأخرى.
+
+- id: walk-with-crutches
+  name: { en: Walking with crutches, ar: المشي بالعكازين }
+  position: standing
+  equipment: [walking_aid]
+  aliases:
+    en: [elbow crutches, forearm crutches, crutch walking, step-to gait, three-point gait]
+    ar: [عكازات, عكاكيز, المشي بالعكاز]
+  steps:
+    en:
+      - Stand tall with your forearms in the cuffs and hold the handles.
+      - Place both crutches a short way ahead.
+      - Step between them with the leg your therapist chose, taking only the weight allowed.
+      - Press on the handles and bring your other foot level with it.
+    ar:
+      - قف معتدلًا وساعداك داخل حلقتي العكازين وأمسك بالمقبضين.
+      - قدّم العكازين معًا مسافة قصيرة.
+      - اخطُ بينهما بالساق التي حدّدها معالجك، وحمّلها الوزن المسموح به فقط.
+      - اضغط على المقبضين وقدّم القدم الأخرى إلى جانبها.

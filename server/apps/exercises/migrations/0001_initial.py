@@ -86,6 +86,7 @@ class Migration(migrations.Migration):
                                 ("balance_pad", "Balance Pad"),
                                 ("putty", "Putty"),
                                 ("rubber_band", "Rubber Band"),
+                                ("walking_aid", "Walking Aid"),
                             ]
                         ),
                         blank=True,

@@ -54,6 +54,7 @@ equipment:
   balance_pad: [balance pad, foam pad, airex, wobble cushion, وسادة التوازن, إسفنجة, مخدة التوازن]
   putty: [putty, thera putty, dough, clay, معجون, عجينة, صلصال, معجونة]
   rubber_band: [rubber band, elastic band, رباط مطاطي, مطاطة, أستك, أستيك, مغيطة]
+  walking_aid: [walking aid, mobility aid, assistive device, أداة مساعدة للمشي]
 
 starting_positions:
   standing: [standing, وقوف, واقف]

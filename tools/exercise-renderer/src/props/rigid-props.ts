@@ -15,6 +15,12 @@ import {
 } from "./pieces";
 import { createRoll, createTowel } from "./soft-props";
 import type { RigidProp, RigidShape } from "./types";
+import {
+  createCrutch,
+  createCrutchCuff,
+  createWalkingFrame,
+  createWalkingStick,
+} from "./walking-aids";
 import { transformField } from "../geometry/distance-fields";
 import {
   type Frame,
@@ -110,6 +116,14 @@ function createPieces(shape: RigidShape): Piece[] {
       );
     case "card":
       return createCard();
+    case "walkingFrame":
+      return createWalkingFrame();
+    case "walkingStick":
+      return createWalkingStick();
+    case "crutch":
+      return createCrutch();
+    case "crutchCuff":
+      return createCrutchCuff();
     case "floorLine":
       return markSoft({
         ...createBoxPiece(

@@ -37,6 +37,7 @@ type RigidShape =
   | { type: "towelRoll" | "foamRoller"; radius?: number; length?: number }
   | { type: "smallBall" | "exerciseBall" | "putty"; radius?: number }
   | { type: "card" | "pulley" }
+  | { type: "walkingFrame" | "walkingStick" | "crutch" | "crutchCuff" }
   | { type: "floorLine"; length?: number };
 
 type RigidProp = RigidShape & {

@@ -6,6 +6,7 @@ import {
   GRIPPING_HAND,
   HOOK_LYING,
   type Keyframe,
+  SEATED,
   STANDING,
   SUPINE_MAT,
   UPPER_BODY,
@@ -191,6 +192,27 @@ const EXERCISES: Exercise[] = [
       { leftArm: { wristExtension: -32 }, pauseSeconds: 0.4 },
       { rightArm: HAND_UNDER_WEIGHT, pauseSeconds: 0.1 },
       { leftArm: { wristExtension: 52 } },
+    ],
+  },
+  {
+    id: "armchair-push-up",
+    posture: SEATED,
+    camera: { yaw: -66 },
+    props: [{ type: "chair", hasArmrests: true }],
+    arrows: [
+      { at: "sternum", offset: [0, -0.05, 0.28], direction: [0, 0.28, 0] },
+    ],
+    keyframes: [
+      {
+        pelvis: { pitch: 8 },
+        arms: {
+          palm: [0.25, 0.645, 0.08],
+          fingers: [0, 0, 1],
+          elbowToward: [0.25, -0.5, -1],
+          hand: CUPPED_HAND,
+        },
+      },
+      { anchor: { position: [0, 0.72, -0.03] }, pelvis: { pitch: 14 } },
     ],
   },
 ];

@@ -1,4 +1,5 @@
 import { EXERCISES as HOPS } from "./hops";
+import { EXERCISES as KNEELING } from "./kneeling";
 import { EXERCISES as LONG_SITTING } from "./long-sitting";
 import { EXERCISES as PRONE } from "./prone";
 import { EXERCISES as SEATED } from "./seated";
@@ -8,6 +9,7 @@ import { EXERCISES as SUPINE } from "./supine";
 
 const EXERCISES = [
   ...HOPS,
+  ...KNEELING,
   ...LONG_SITTING,
   ...PRONE,
   ...SEATED,

@@ -165,6 +165,27 @@ const EXERCISES: Exercise[] = [
     ],
   },
   {
+    id: "reverse-lunge",
+    posture: extendPosture(STANDING_PINNED, {
+      arms: HAND_ON_WAIST,
+      legs: { toeOut: 2 },
+    }),
+    camera: { yaw: -76 },
+    timing: { seconds: 1.7 },
+    arrows: [
+      { at: "leftHeel", offset: [0, 0.12, -0.1], direction: [0, 0, -0.4] },
+    ],
+    keyframes: [
+      {},
+      {
+        anchor: { position: [0, 0.86, -0.27] },
+        pelvis: { pitch: 8 },
+        leftLeg: { pin: [0.105, 0, -0.84], heelLift: 45, arc: 0.1 },
+      },
+      { anchor: { position: [0, 0.58, -0.37] }, leftLeg: { heelLift: 62 } },
+    ],
+  },
+  {
     id: "side-lunge",
     posture: STANDING_PINNED,
     camera: { yaw: -26 },

@@ -2,6 +2,7 @@ import {
   type Arrow,
   type Exercise,
   PRONE_MAT,
+  PRONE_ON_ELBOWS,
   STRETCH_TIMING,
   extendPosture,
   solveContact,
@@ -108,6 +109,20 @@ const EXERCISES: Exercise[] = [
         leftArm: { flexion: 186, protraction: -0.01 },
         rightLeg: { flexion: -15, knee: 2 },
       },
+    ],
+  },
+  {
+    id: "femoral-nerve-glide",
+    posture: PRONE_ON_ELBOWS,
+    camera: { yaw: -86, pitch: 12 },
+    props: [LONG_PRONE_MAT],
+    arrows: [
+      { landmark: "rightHeel", offset: [0, 0.05, -0.03], range: [0.1, 0.75] },
+      { at: "head", offset: [0, 0, 0.26], direction: [0, 0.2, -0.03] },
+    ],
+    keyframes: [
+      { neck: { flexion: 30 } },
+      { neck: { flexion: -30 }, rightLeg: { knee: 95, dorsiflexion: -25 } },
     ],
   },
 ];

@@ -139,6 +139,17 @@ const EXERCISES: Exercise[] = [
       { neck: { flexion: 0, retraction: 10, nod: 6 } },
     ],
   },
+  {
+    id: "controlled-jaw-opening",
+    posture: SEATED,
+    camera: { yaw: -30, fit: ["crown", "neckBase"] },
+    arrows: [
+      { at: "chin", offset: [0.07, 0.04, 0.06], direction: [0, -0.07, 0] },
+    ],
+    // mouthOpening changes the face without moving a landmark.
+    skippedChecks: ["visibleMotion"],
+    keyframes: [{}, { face: { mouthOpening: 1 } }],
+  },
 ];
 
 export { EXERCISES };

@@ -7,6 +7,7 @@ import { EXERCISES as STATIC_BALANCE } from "./static-balance";
 import { EXERCISES as TRANSFERS } from "./transfers";
 import { EXERCISES as TURNING } from "./turning";
 import { EXERCISES as WALKING } from "./walking";
+import { EXERCISES as WALKING_AIDS } from "./walking-aids";
 
 const EXERCISES = [
   ...BED,
@@ -18,6 +19,7 @@ const EXERCISES = [
   ...TRANSFERS,
   ...TURNING,
   ...WALKING,
+  ...WALKING_AIDS,
 ];
 
 export { EXERCISES };
