@@ -20,6 +20,10 @@ function adaptBrowser(): void {
   styleSheet.insertRule("textarea { field-sizing: content }");
   // Chromium clips a placeholder to the font's descent, which cuts off the dots of Arabic letters.
   styleSheet.insertRule("input::placeholder { overflow: visible }");
+  // On a phone, a covered screen keeps its layout. Without one, FlashList renders all of its rows.
+  styleSheet.insertRule(
+    '#root div[style*="display: none"] { display: flex !important; visibility: hidden }'
+  );
   document.adoptedStyleSheets.push(styleSheet);
 
   // A reload stands for a cold start, which opens the first screen unless a join link caused it.

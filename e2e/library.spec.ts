@@ -51,6 +51,17 @@ test("an Arabic search shows its matches right to left", async () => {
   ).toHaveCSS("direction", "rtl");
 });
 
+test("the library stays virtualized after another screen has covered it", async () => {
+  const tiles = page.getByRole("checkbox", { name: /^Add/ });
+  await tiles.first().waitFor();
+  await pressButton(page, "New exercise");
+
+  await pressButton(page, "Close");
+
+  await tiles.first().waitFor();
+  expect(await tiles.count()).toBeLessThan(40);
+});
+
 test("a 30 s video is uploaded and appears under Mine", async () => {
   await chooseVideo("عصر المنشفة.MOV", 30);
 
