@@ -17,7 +17,7 @@ import { useIsExerciseInDraft } from "@/context/program-draft-store";
 import { useUser } from "@/context/user-context";
 import { createStyles } from "@/hooks/theme/styles";
 import { formatList } from "@/i18n/format";
-import { useLanguage, type Language } from "@/i18n/language";
+import { useDirection, useLanguage, type Language } from "@/i18n/language";
 import { getExerciseName } from "@/utils/exercise-name";
 
 type Exercise = Schemas["Exercise"];
@@ -40,7 +40,9 @@ const LibraryTile = memo(function LibraryTile({
   const isOwned = exercise.ownerId === useUser().id;
   const isInDraft = useIsExerciseInDraft(exercise.id);
   const isMirrored = language !== useLanguage();
-  const startEdge = isMirrored ? styles.atEnd : styles.atStart;
+  const isRightToLeft = useDirection() === "rtl";
+  const leftEdge = isRightToLeft ? styles.atEnd : styles.atStart;
+  const rightEdge = isRightToLeft ? styles.atStart : styles.atEnd;
   const endEdge = isMirrored ? styles.atStart : styles.atEnd;
   const translateContent = i18n.getFixedT(language);
   const region = translateContent(`taxonomy.bodyRegion.${exercise.bodyRegion}`);
@@ -99,11 +101,12 @@ const LibraryTile = memo(function LibraryTile({
             label={t(
               isOwned ? "library.sources.mine" : "library.sources.clinic"
             )}
-            style={[styles.sourceTag, startEdge]}
+            style={[styles.sourceTag, rightEdge]}
           />
         )}
       </SpringPressable>
-      <View style={[styles.favorite, endEdge]}>
+      {/* Images never mirror, and a built-in one may have its hold cue at the top right. */}
+      <View style={[styles.favorite, leftEdge]}>
         <FavoriteButton exercise={exercise} isOverImage />
       </View>
       <SpringPressable

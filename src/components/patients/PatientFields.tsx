@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { FormDateField } from "@/components/ui/FormDateField";
 import { FormTextField } from "@/components/ui/FormTextField";
 import { LabeledField } from "@/components/ui/LabeledField";
-import { SegmentedTabs } from "@/components/ui/SegmentedTabs";
+import { LanguageTabs } from "@/components/ui/LanguageTabs";
 import { useToday } from "@/hooks/app/today";
 import type { PatientValues } from "@/utils/patient-form";
 
@@ -64,13 +64,8 @@ function PatientFields({
             control={control}
             name="language"
             render={({ field }) => (
-              <SegmentedTabs
-                role="radio"
+              <LanguageTabs
                 label={t("patients.form.language")}
-                options={[
-                  { value: "en", label: t("common.languages.en") },
-                  { value: "ar", label: t("common.languages.ar") },
-                ]}
                 value={field.value}
                 onChange={field.onChange}
               />

@@ -38,6 +38,7 @@ const common = {
   disclaimer:
     "لا يقدّم تطبيق مرونة تشخيصًا طبيًا ولا نصائح علاجية. المعالج المشرف هو من يحدّد كل برنامج.",
   languages: { en: "English", ar: "العربية" },
+  languageCodes: { en: "EN", ar: "عربي" },
   exerciseCount_zero: "لا تمارين",
   exerciseCount_one: "تمرين واحد",
   exerciseCount_two: "تمرينان",

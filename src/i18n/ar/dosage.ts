@@ -1,8 +1,8 @@
 const dosage = {
   labels: {
-    sets: "المجموعات",
-    reps: "التكرارات",
-    holdSec: "الثبات (ث)",
+    sets: "مجموعات",
+    reps: "تكرارات",
+    holdSec: "ثبات (ث)",
     perDay: "في اليوم",
     days: "الأيام",
     side: "الجانب",

@@ -1,7 +1,6 @@
 const library = {
   search: "الاسم أو منطقة الجسم أو الأدوات",
   contentLanguage: "لغة التمارين",
-  languageOptions: { en: "EN", ar: "عربي" },
   newExercise: "تمرين جديد",
   filters: {
     favorites: "المفضّلة",

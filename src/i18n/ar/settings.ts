@@ -7,7 +7,6 @@ const settings = {
   reviewThresholds: "معايير المراجعة",
   preferences: "التفضيلات",
   language: "اللغة",
-  languageCodes: { en: "EN", ar: "عربي" },
   reminders: "التذكيرات",
   messageEmails: "تنبيهات البريد",
   messageEmailsHint: "عند بقاء رسالة دون قراءة 30 دقيقة",

@@ -38,6 +38,7 @@ const common = {
   disclaimer:
     "Muruna does not give medical diagnoses or treatment advice. Every program is chosen by the treating therapist.",
   languages: { en: "English", ar: "العربية" },
+  languageCodes: { en: "EN", ar: "عربي" },
   exerciseCount_one: "{{count}} exercise",
   exerciseCount_other: "{{count}} exercises",
   dayCount_one: "{{count}} day",

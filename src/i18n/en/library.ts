@@ -1,7 +1,6 @@
 const library = {
   search: "Name, region or equipment",
   contentLanguage: "Exercise language",
-  languageOptions: { en: "EN", ar: "عربي" },
   newExercise: "New exercise",
   filters: {
     favorites: "Favorites",

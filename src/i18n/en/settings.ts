@@ -7,7 +7,6 @@ const settings = {
   reviewThresholds: "Review thresholds",
   preferences: "Preferences",
   language: "Language",
-  languageCodes: { en: "EN", ar: "عربي" },
   reminders: "Reminders",
   messageEmails: "Message emails",
   messageEmailsHint: "When a message stays unread for 30 minutes",

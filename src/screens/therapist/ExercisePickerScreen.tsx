@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { DraftBar } from "@/components/builder/DraftBar";
-import { ContentLanguageToggle } from "@/components/library/ContentLanguageToggle";
 import { LibraryBrowser } from "@/components/library/LibraryBrowser";
 import { AppText } from "@/components/ui/AppText";
 import { BackButton } from "@/components/ui/BackButton";
+import { LanguageTabs } from "@/components/ui/LanguageTabs";
 import { Screen } from "@/components/ui/Screen";
 import { maxFontScales, spacing } from "@/constants/theme";
 import { useLibrarySearchState } from "@/hooks/exercises/library-search-state";
@@ -30,7 +30,9 @@ function ExercisePickerScreen(): ReactElement {
           >
             {t("builder.addExercises")}
           </AppText>
-          <ContentLanguageToggle
+          <LanguageTabs
+            isCompact
+            label={t("library.contentLanguage")}
             value={searchState.language}
             onChange={searchState.setLanguage}
           />

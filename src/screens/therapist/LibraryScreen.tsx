@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ContentLanguageToggle } from "@/components/library/ContentLanguageToggle";
 import { LibraryBrowser } from "@/components/library/LibraryBrowser";
 import { IconButton } from "@/components/ui/IconButton";
+import { LanguageTabs } from "@/components/ui/LanguageTabs";
 import { Screen } from "@/components/ui/Screen";
 import { ScreenHeader } from "@/components/ui/ScreenHeader";
 import { useLibrarySearchState } from "@/hooks/exercises/library-search-state";
@@ -16,7 +16,9 @@ function LibraryScreen(): ReactElement {
 
   const actions = (
     <>
-      <ContentLanguageToggle
+      <LanguageTabs
+        isCompact
+        label={t("library.contentLanguage")}
         value={searchState.language}
         onChange={searchState.setLanguage}
       />

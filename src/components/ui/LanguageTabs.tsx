@@ -4,29 +4,33 @@ import { useTranslation } from "react-i18next";
 import { SegmentedTabs } from "@/components/ui/SegmentedTabs";
 import type { Language } from "@/i18n/language";
 
-type ContentLanguageToggleProps = {
+type LanguageTabsProps = {
+  label: string;
   value: Language;
   onChange: (language: Language) => void;
+  /** Shows "EN" instead of "English". */
+  isCompact?: boolean;
 };
 
 const LANGUAGES: Language[] = ["en", "ar"];
 
-function ContentLanguageToggle(
-  props: ContentLanguageToggleProps
-): ReactElement {
+function LanguageTabs({
+  isCompact = false,
+  ...tabsProps
+}: LanguageTabsProps): ReactElement {
   const { t } = useTranslation();
+  const labelPrefix = isCompact ? "common.languageCodes" : "common.languages";
 
   return (
     <SegmentedTabs
-      {...props}
+      {...tabsProps}
       role="radio"
-      label={t("library.contentLanguage")}
       options={LANGUAGES.map((value) => ({
         value,
-        label: t(`library.languageOptions.${value}`),
+        label: t(`${labelPrefix}.${value}`),
       }))}
     />
   );
 }
 
-export { ContentLanguageToggle };
+export { LanguageTabs };
