@@ -1,8 +1,8 @@
 // Prepares the development database, then runs the server's processes and both bundlers.
-import { spawnSync } from "node:child_process";
+const { spawnSync } = require("node:child_process");
 
-import { concurrently } from "concurrently";
-import { lanNetwork } from "lan-network";
+const { concurrently } = require("concurrently");
+const { lanNetworkSync } = require("lan-network");
 
 const API_PORT = 8000;
 const PREVIEW_PORT = 8082;
@@ -18,7 +18,7 @@ for (const command of ["prepare_database", "load_demo_data"]) {
   if (status !== 0) process.exit(1);
 }
 
-const { address } = await lanNetwork();
+const { address } = lanNetworkSync();
 const phoneApiUrl =
   process.env.EXPO_PUBLIC_API_URL ?? `http://${address}:${API_PORT}`;
 
