@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from contextlib import AbstractContextManager, contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
 from django.db import connection, transaction
 from django.utils import timezone
@@ -21,6 +22,7 @@ MAX_PASSWORD_FAILURES_PER_ACCOUNT = 10
 MAX_PASSWORD_FAILURES_PER_ADDRESS = 100
 MAX_CODE_FAILURES_PER_ADDRESS = 20
 MAX_CODE_EMAILS_PER_ACCOUNT = 5
+MAX_INVITE_EMAILS_PER_THERAPIST = 50
 
 
 @dataclass(frozen=True)
@@ -75,10 +77,18 @@ def verify_current_password(request: Request, password: str) -> None:
             raise IncorrectPasswordError
 
 
-@transaction.atomic
 def limit_code_emails(account_key: str) -> None:
     """Count a request for an emailed code, or raise TooManyAttemptsError at the limit."""
-    limit = AttemptLimit(f"email:{account_key}", MAX_CODE_EMAILS_PER_ACCOUNT)
+    _count_attempt(AttemptLimit(f"email:{account_key}", MAX_CODE_EMAILS_PER_ACCOUNT))
+
+
+def limit_invite_emails(therapist_id: UUID) -> None:
+    """Count an invite email, or raise TooManyAttemptsError at the limit."""
+    _count_attempt(AttemptLimit(f"invite:{therapist_id}", MAX_INVITE_EMAILS_PER_THERAPIST))
+
+
+@transaction.atomic
+def _count_attempt(limit: AttemptLimit) -> None:
     limit.acquire_lock()
     limit.check_count()
     limit.record_attempt()

@@ -5,6 +5,7 @@ from datetime import timedelta
 from django.db import transaction
 from django.utils import timezone
 
+from apps.accounts.attempt_limits import limit_invite_emails
 from apps.common.codes import generate_code
 from apps.common.emails import queue_email
 from apps.patients.errors import InviteNotPendingError, PatientEmailMissingError
@@ -58,6 +59,7 @@ def mark_pending_invite_revoked(patient: Patient) -> None:
 
 def _queue_invite_email(invite: Invite, *, recipient: str) -> None:
     patient = invite.patient
+    limit_invite_emails(patient.therapist_id)
     queue_email(
         owner_id=patient.therapist_id,
         recipient=recipient,

@@ -2,9 +2,11 @@ import re
 from datetime import timedelta
 from unittest.mock import patch
 
+import pytest
 import time_machine
 from django.utils import timezone
 
+from apps.accounts.tests.helpers import repeat_post
 from apps.common.tasks import send_due_emails
 from apps.patients.tests.factories import (
     ArchivedPatientFactory,
@@ -157,3 +159,21 @@ def test_expired_code_is_not_resent(therapist, therapist_client):
     response = therapist_client.post(f"/patients/{patient.id}/invite/resend")
 
     assert (response.status_code, response.json()["code"]) == (409, "invite_not_pending")
+
+
+def resend_invites(therapist, client, count):
+    invite = InviteFactory(patient__therapist=therapist, patient__email="ali@example.com")
+    repeat_post(client, f"/patients/{invite.patient_id}/invite/resend", None, count=count)
+
+
+@pytest.mark.parametrize(("email_count", "expected_status"), [(49, 201), (50, 429)])
+def test_invite_email_limit(therapist, therapist_client, email_count, expected_status):
+    resend_invites(therapist, therapist_client, email_count)
+
+    assert therapist_client.post("/patients", PATIENT_BODY).status_code == expected_status
+
+
+def test_invite_without_email_is_not_limited(therapist, therapist_client):
+    resend_invites(therapist, therapist_client, 50)
+
+    assert therapist_client.post("/patients", PATIENT_BODY | {"email": None}).status_code == 201
