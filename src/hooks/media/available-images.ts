@@ -5,7 +5,7 @@ import { useMediaUri } from "./media-uri";
 
 /**
  * Returns the exercise's images, or its thumbnail while they cannot be loaded. The device stores
- * every thumbnail, but full images only for active programs.
+ * every thumbnail, but full images only for the exercises of programs.
  */
 function useAvailableImageUrls({
   imageUrls,

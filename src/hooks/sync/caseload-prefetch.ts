@@ -6,10 +6,7 @@ import { getAdherenceOptions } from "@/hooks/feedback/adherence";
 import { getFeedbackEntriesOptions } from "@/hooks/feedback/feedback-entries";
 import { getMessageHistoryOptions } from "@/hooks/messages/messages";
 import { getPatientOptions } from "@/hooks/patients/patient";
-import {
-  findActiveProgram,
-  getProgramsOptions,
-} from "@/hooks/programs/programs";
+import { getProgramsOptions } from "@/hooks/programs/programs";
 import { listImageUrls, listRecentAttachmentUrls } from "@/utils/media-urls";
 import type { MessageHistory } from "@/utils/message-history";
 
@@ -98,7 +95,7 @@ async function prefetchCaseload(
   }
 }
 
-/** Returns the images that the patient's cached thread and active program show, also in its PDF. */
+/** Returns the images that the patient's cached thread and programs show, also in their PDFs. */
 function listCachedImageUrls(
   queryClient: QueryClient,
   patientId: string
@@ -110,7 +107,7 @@ function listCachedImageUrls(
     queryKeys.messages(patientId)
   );
   return [
-    ...listImageUrls(findActiveProgram(programs ?? [])?.items ?? []),
+    ...listImageUrls(programs?.flatMap(({ items }) => items) ?? []),
     ...listRecentAttachmentUrls(history?.messages ?? []),
   ];
 }

@@ -108,34 +108,37 @@ it("drops the queries of a patient who has left the list", async () => {
   expect(account.queryClient.getQueriesData({})).toEqual([]);
 });
 
-it("lists the images of the active program and of the thread", async () => {
-  const exercise = buildExercise({
-    thumbnailUrl: "thumbnail",
-    imageUrls: ["start", "end"],
+it.each(["active", "draft", "archived"])(
+  "lists the images of a program with status %s",
+  async (status) => {
+    const exercise = buildExercise({
+      thumbnailUrl: "thumbnail",
+      imageUrls: ["start", "end"],
+    });
+    const items = [buildProgramItem({ exercise })];
+    mockRoute("GET /programs", buildPage([buildProgram({ status, items })]));
+
+    await runPrefetch([SAM]);
+
+    expect(listCachedImageUrls(account.queryClient, "sam")).toEqual([
+      "thumbnail",
+      "start",
+      "end",
+    ]);
+  }
+);
+
+it("lists the attachments of the thread", async () => {
+  const message = buildMessage({
+    ...buildAttachmentFields("key"),
+    attachmentUrl: "attachment",
   });
-  mockRoute(
-    "GET /programs",
-    buildPage([
-      buildProgram({ status: "archived" }),
-      buildProgram({ items: [buildProgramItem({ exercise })] }),
-    ])
-  );
-  mockRoute(
-    "GET /patients/{id}/messages",
-    buildPage([
-      buildMessage({
-        ...buildAttachmentFields("key"),
-        attachmentUrl: "attachment",
-      }),
-    ])
-  );
+  mockRoute("GET /programs", buildPage([]));
+  mockRoute("GET /patients/{id}/messages", buildPage([message]));
 
   await runPrefetch([SAM]);
 
   expect(listCachedImageUrls(account.queryClient, "sam")).toEqual([
-    "thumbnail",
-    "start",
-    "end",
     "attachment",
   ]);
 });
