@@ -1,4 +1,4 @@
-import { AccessibilityInfo, TextInput } from "react-native";
+import { AccessibilityInfo, BackHandler, TextInput } from "react-native";
 
 import { emulateFontScale } from "./font-scale";
 
@@ -11,6 +11,9 @@ function adaptBrowser(): void {
 
   // A sheet calls this to move a screen reader's focus; react-native-web lacks it.
   Object.assign(AccessibilityInfo, { sendAccessibilityEvent: () => {} });
+
+  // A sheet listens for Android's back button; react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove: () => {} });
 
   const storedFontScale = localStorage.getItem("fontScale");
   if (storedFontScale) emulateFontScale(Number(storedFontScale));

@@ -38,7 +38,8 @@ function SwipeToRemove({
       leftThreshold={REMOVAL_DISTANCE}
       rightThreshold={REMOVAL_DISTANCE}
       onSwipeableOpen={() => onRemove()}
-      containerStyle={styles.container}
+      // Swipeable measures its actions as if the layout ran left to right.
+      containerStyle={{ direction: "ltr" }}
     >
       <View style={{ direction }}>{children}</View>
     </Swipeable>
@@ -46,8 +47,6 @@ function SwipeToRemove({
 }
 
 const useStyles = createStyles((colors) => ({
-  // Swipeable measures its actions as if the layout ran left to right.
-  container: { direction: "ltr" },
   background: {
     flex: 1,
     justifyContent: "center",
