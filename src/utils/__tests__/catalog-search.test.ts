@@ -25,6 +25,11 @@ it.each([
   ["a plural", "leg raises", "Straight leg raise"],
   ["a region among stop words", "exercises for the knee", "Wall squat"],
   ["Arabic with the article and diacritics", "للرُّكبة", "Wall squat"],
+  ["swapped letters", "kene", "Wall squat"],
+  ["a missing letter", "straigt leg", "Straight leg raise"],
+  ["an Arabic typo", "رفع السلق", "Straight leg raise"],
+  ["a name with a side", "رفع الساق اليمنى", "Straight leg raise"],
+  ["an alias with a dosage", "SLR 3x10", "Straight leg raise"],
 ])("matches %s", (_description, query, expectedName) => {
   expect(searchNames(query)).toEqual([expectedName]);
 });
@@ -33,6 +38,6 @@ it("ranks an exact name first", () => {
   expect(searchNames("squat")).toEqual(["Squat", "Wall squat"]);
 });
 
-it.each(["quat", "squat elbow", "%"])("finds nothing for %j", (query) => {
+it.each(["aight", "squat elbow", "%"])("finds nothing for %j", (query) => {
   expect(searchNames(query)).toEqual([]);
 });
