@@ -79,12 +79,25 @@ def verify_current_password(request: Request, password: str) -> None:
 
 def limit_code_emails(account_key: str) -> None:
     """Count a request for an emailed code, or raise TooManyAttemptsError at the limit."""
-    _count_attempt(AttemptLimit(f"email:{account_key}", MAX_CODE_EMAILS_PER_ACCOUNT))
+    _count_attempt(_build_code_email_limit(account_key))
 
 
 def limit_invite_emails(therapist_id: UUID) -> None:
     """Count an invite email, or raise TooManyAttemptsError at the limit."""
-    _count_attempt(AttemptLimit(f"invite:{therapist_id}", MAX_INVITE_EMAILS_PER_THERAPIST))
+    _count_attempt(_build_invite_email_limit(therapist_id))
+
+
+def delete_email_attempts(user_id: UUID) -> None:
+    limits = (_build_code_email_limit(str(user_id)), _build_invite_email_limit(user_id))
+    Attempt.objects.filter(key_hash__in=[limit.key_hash for limit in limits]).delete()
+
+
+def _build_code_email_limit(account_key: str) -> AttemptLimit:
+    return AttemptLimit(f"email:{account_key}", MAX_CODE_EMAILS_PER_ACCOUNT)
+
+
+def _build_invite_email_limit(therapist_id: UUID) -> AttemptLimit:
+    return AttemptLimit(f"invite:{therapist_id}", MAX_INVITE_EMAILS_PER_THERAPIST)
 
 
 @transaction.atomic

@@ -3,6 +3,7 @@ from uuid import UUID
 from django.db import transaction
 from django.utils import timezone
 
+from apps.accounts.attempt_limits import delete_email_attempts
 from apps.accounts.clinics import end_clinic_membership
 from apps.accounts.models import User
 from apps.common.models import QueuedEmail
@@ -27,6 +28,7 @@ def delete_account(*, user: User) -> None:
         emit_patient_updated(patient)
     for user_id in user_ids:
         disconnect_user(user_id)
+        delete_email_attempts(user_id)
 
     if user.is_therapist:
         end_clinic_membership(user=user)

@@ -2,6 +2,7 @@ import pytest
 from django.apps import apps
 
 from apps.accounts.email_codes import send_reset_code
+from apps.accounts.models import Attempt
 from apps.accounts.tests.factories import ClinicFactory, TherapistFactory
 from apps.exercises.models import Exercise, FavoriteExercise
 from apps.exercises.tests.factories import CustomExerciseFactory, ExerciseFactory
@@ -72,6 +73,8 @@ def test_deleting_a_patient_removes_exactly_their_rows_and_files(
     create_patient_record(therapist, exercise)
     other_rows, other_files = get_all_rows(), get_all_files(media_root)
     patient = create_patient_record(therapist, exercise)
+    # These rows count the therapist's invite emails.
+    other_rows |= {("accounts.Attempt", attempt.pk) for attempt in Attempt.objects.all()}
 
     create_client(patient.user).delete("/me")
 
