@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 import which from "which";
 
@@ -29,7 +31,11 @@ const jobWorker = {
 };
 
 const previewServer = {
-  command: `expo export dev --platform web && serve dev/dist --single --no-request-logging --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+  command: [
+    // Metro's default is one worker on two cores.
+    `expo export dev --platform web --max-workers ${availableParallelism()}`,
+    `serve dev/dist --single --no-request-logging --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+  ].join(" && "),
   url: PREVIEW_URL,
   env: { NO_UPDATE_CHECK: "1" },
   timeout: 600_000,
