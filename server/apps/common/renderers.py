@@ -2,6 +2,7 @@ from collections.abc import Mapping
 from functools import lru_cache
 from typing import Any
 
+import orjson
 from djangorestframework_camel_case.util import camelize_re, underscore_to_camel
 from rest_framework import renderers
 
@@ -9,7 +10,7 @@ CONTAINER_TYPES = (dict, list, tuple)
 
 
 class JSONRenderer(renderers.JSONRenderer):
-    """Converts keys to camelCase.
+    """Converts keys to camelCase, and encodes with orjson.
 
     `CamelCaseJSONRenderer` runs a regular expression on every key and probes every value with
     `iter`, which takes about as long as serializing the data.
@@ -21,7 +22,7 @@ class JSONRenderer(renderers.JSONRenderer):
         accepted_media_type: str | None = None,
         renderer_context: Mapping[str, Any] | None = None,
     ) -> bytes:
-        return bytes(super().render(_camelize_keys(data), accepted_media_type, renderer_context))
+        return b"" if data is None else orjson.dumps(_camelize_keys(data))
 
 
 def _camelize_keys(data: object) -> object:

@@ -1,19 +1,22 @@
 from functools import cached_property
+from threading import Lock
 from typing import Any
 from uuid import UUID
 
+from cachetools import LRUCache, cached
 from rest_framework import serializers
 
 from apps.accounts.authentication import get_request_user
 from apps.common.errors import FieldError
 from apps.common.fields import NameField, OptionalNameField, OptionalTextField, TextField
-from apps.exercises.choices import BodyRegion, Equipment, MediaType
+from apps.exercises.choices import BodyRegion, Equipment, ExerciseSource, MediaType
 from apps.exercises.models import Exercise, FavoriteExercise
 from apps.media.models import MediaFile, MediaKind
 from apps.media.paths import Rendition
 from apps.media.signing import build_relative_media_url
 
 MAX_IMAGE_COUNT = 4
+BUILTIN_CACHE_SIZE = 2048
 
 
 class ExerciseSerializer(serializers.ModelSerializer[Exercise]):
@@ -45,6 +48,19 @@ class ExerciseSerializer(serializers.ModelSerializer[Exercise]):
             "updated_at",
         ]
         read_only_fields = fields
+
+    def to_representation(self, exercise: Exercise) -> dict[str, Any]:
+        if exercise.source == ExerciseSource.BUILTIN:
+            return self._serialize_builtin(exercise)
+        return super().to_representation(exercise)
+
+    def _build_cache_key(self, exercise: Exercise) -> tuple[object, ...]:
+        return type(self), self._base_url, exercise.id, exercise.updated_at
+
+    @cached(LRUCache(BUILTIN_CACHE_SIZE), key=_build_cache_key, lock=Lock())
+    def _serialize_builtin(self, exercise: Exercise) -> dict[str, Any]:
+        """Cached for all users, since a built-in exercise has no owner and no signed URL."""
+        return super().to_representation(exercise)
 
     def get_clinic_shared(self, exercise: Exercise) -> bool:
         return exercise.clinic_id is not None

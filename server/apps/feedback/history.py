@@ -1,7 +1,7 @@
 """Loads the inputs of `adherence` with a query count that is independent of the patient count."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable
 from datetime import date
 from uuid import UUID
 
@@ -12,7 +12,7 @@ from apps.feedback.models import DailyFeedback
 from apps.programs.models import ProgramRevision
 
 
-def load_revisions(patient_ids: Sequence[UUID], since: date) -> defaultdict[UUID, list[Revision]]:
+def load_revisions(patient_ids: Iterable[UUID], since: date) -> defaultdict[UUID, list[Revision]]:
     """Return each patient's revisions, oldest first, except those that ended before `since`."""
     successors = ProgramRevision.objects.filter(
         program=OuterRef("program"), version=OuterRef("version") + 1
@@ -36,7 +36,7 @@ def load_revisions(patient_ids: Sequence[UUID], since: date) -> defaultdict[UUID
 
 
 def load_feedback_scores(
-    patient_ids: Sequence[UUID], since: date
+    patient_ids: Iterable[UUID], since: date
 ) -> defaultdict[UUID, dict[date, Score]]:
     rows = DailyFeedback.objects.filter(patient__in=patient_ids, date__gte=since).values_list(
         "patient", "date", "scheduled_count", "completed_count"

@@ -4,6 +4,7 @@ import json
 import pytest
 
 from apps.exercises.tests.factories import CustomExerciseFactory, ExerciseFactory
+from apps.media.paths import build_public_key
 from apps.patients.tests.factories import JoinedPatientFactory
 
 
@@ -64,3 +65,23 @@ def test_catalog_has_normalized_search_words(therapist_client):
     search_text = therapist_client.get("/exercise-catalog").json()["results"][0]["searchText"]
 
     assert {"heel", "heelslide", "الكعب", "كعب", "knee", "ركبه"} <= set(search_text.split())
+
+
+def test_changed_builtin_exercise_is_not_served_from_cache(list_names):
+    exercise = ExerciseFactory(name_en="Heel slide")
+    list_names()
+
+    exercise.name_en = "Seated heel slide"
+    exercise.save()
+
+    assert list_names() == ["Seated heel slide"]
+
+
+def test_builtin_media_url_has_the_host_of_its_request(therapist_client, settings):
+    settings.ALLOWED_HOSTS = ["first.test", "second.test"]
+    ExerciseFactory(media_keys=[build_public_key(b"image")])
+    therapist_client.get("/exercises", headers={"Host": "first.test"})
+
+    response = therapist_client.get("/exercises", headers={"Host": "second.test"})
+
+    assert response.json()["results"][0]["thumbnailUrl"].startswith("http://second.test/")

@@ -1,6 +1,6 @@
 """Summarizes a therapist's patients with a constant number of queries."""
 
-from collections.abc import Collection, Sequence
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID
@@ -13,7 +13,7 @@ from apps.feedback.adherence import MISSED_DAYS_LOOKBACK_DAY_COUNT, WEEK_DAY_COU
 from apps.feedback.history import load_feedback_scores, load_revisions
 from apps.feedback.models import DailyFeedback
 from apps.messaging.models import Message
-from apps.patients.models import Patient, PatientStatus
+from apps.patients.models import PatientQuerySet, PatientStatus
 from apps.programs.models import Program, ProgramStatus
 
 PROGRAM_END_NOTICE_PERIOD = timedelta(days=3)
@@ -71,7 +71,7 @@ def build_patient_summaries(therapist: User, statuses: Collection[str]) -> list[
 
     # An unsaved profile holds the default thresholds.
     profile = therapist.get_profile() or TherapistProfile()
-    histories = _load_histories(list(patients))
+    histories = _load_histories(patients)
     active_programs = _load_active_programs(therapist)
     high_pains = _load_high_pains(therapist, profile.pain_threshold)
     unread_counts = _load_unread_counts(therapist)
@@ -104,15 +104,17 @@ def build_patient_summaries(therapist: User, statuses: Collection[str]) -> list[
     return summaries
 
 
-def _load_histories(patients: Sequence[Patient]) -> dict[UUID, History]:
-    patient_ids = [patient.id for patient in patients]
+def _load_histories(patients: PatientQuerySet) -> dict[UUID, History]:
+    # As a subquery, this is planned and run faster than a list of hundreds of ids.
+    patient_ids = patients.values_list("id", flat=True)
     earliest_today = min(patient.get_today() for patient in patients)
     week_start = earliest_today - timedelta(weeks=1)
     lookback_start = earliest_today - timedelta(days=MISSED_DAYS_LOOKBACK_DAY_COUNT)
     scores = load_feedback_scores(patient_ids, since=week_start)
+    revisions = load_revisions(patient_ids, since=week_start)
     # Missed days count from the last feedback, so a recent entry makes older revisions irrelevant.
-    revisions = load_revisions(list(scores), since=week_start)
-    revisions |= load_revisions(list(set(patient_ids) - set(scores)), since=lookback_start)
+    ids_without_scores = [patient.id for patient in patients if patient.id not in scores]
+    revisions |= load_revisions(ids_without_scores, since=lookback_start)
     return {
         patient.id: History(patient.joined_on, revisions[patient.id], scores[patient.id])
         for patient in patients
