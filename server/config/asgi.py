@@ -28,5 +28,3 @@ application = socketio.ASGIApp(socket_server, other_asgi_app=http_application)
 # Excludes the loaded modules from full garbage collections, which pause every request and socket.
 import_module(settings.ROOT_URLCONF)
 gc.freeze()
-# At the default of 700 allocations, one large response triggers dozens of collections.
-gc.set_threshold(50_000)
