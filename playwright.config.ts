@@ -33,7 +33,7 @@ const jobWorker = {
 const previewServer = {
   command: [
     // Metro's default is one worker on two cores.
-    `expo export dev --platform web --max-workers ${availableParallelism()}`,
+    `expo export --platform web --max-workers ${availableParallelism()} dev`,
     `serve dev/dist --single --no-request-logging --no-compression --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
   ].join(" && "),
   url: PREVIEW_URL,
