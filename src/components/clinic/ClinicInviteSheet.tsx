@@ -5,6 +5,7 @@ import { View } from "react-native";
 import type { Schemas } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
+import { CodeText } from "@/components/ui/CodeText";
 import { Sheet } from "@/components/ui/Sheet";
 import { radius, spacing } from "@/constants/theme";
 import { getDevice } from "@/device/services";
@@ -13,7 +14,6 @@ import { showErrorToast } from "@/hooks/forms/server-errors";
 import { createStyles } from "@/hooks/theme/styles";
 import { formatDate } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
-import { formatCode } from "@/utils/codes";
 import { isolateLeftToRight } from "@/utils/text-direction";
 
 type ClinicInviteSheetProps = {
@@ -69,15 +69,7 @@ function ClinicInviteSheet({
         <AppText variant="label" color="textMuted">
           {t("clinic.code")}
         </AppText>
-        <AppText
-          selectable
-          variant="display"
-          direction="ltr"
-          align="center"
-          style={styles.code}
-        >
-          {formatCode(invite.code)}
-        </AppText>
+        <CodeText code={invite.code} />
         <AppText variant="label" color="textMuted" align="center">
           {t("clinic.invite.expiry", { date })}
         </AppText>
@@ -96,7 +88,6 @@ const useStyles = createStyles((colors) => ({
     borderRadius: radius.card,
     backgroundColor: colors.background,
   },
-  code: { letterSpacing: 4 },
   buttons: { flexDirection: "row", gap: spacing.sm },
   button: { flex: 1 },
 }));

@@ -6,10 +6,10 @@ import QRCode from "react-native-qrcode-svg";
 import type { Schemas } from "@/api/types";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { CodeText } from "@/components/ui/CodeText";
 import { lightColors, radius, spacing } from "@/constants/theme";
 import { formatDate } from "@/i18n/format";
 import { useLanguage } from "@/i18n/language";
-import { formatCode } from "@/utils/codes";
 import { buildJoinLink } from "@/utils/invite";
 
 type InviteCodeCardProps = { invite: Schemas["Invite"]; instructions: string };
@@ -28,15 +28,7 @@ function InviteCodeCard({
       <AppText variant="label" color="textMuted" align="center">
         {t("patients.invite.code")}
       </AppText>
-      <AppText
-        selectable
-        variant="display"
-        direction="ltr"
-        align="center"
-        style={styles.code}
-      >
-        {formatCode(invite.code)}
-      </AppText>
+      <CodeText code={invite.code} />
       <View
         accessible
         role="img"
@@ -63,7 +55,6 @@ function InviteCodeCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.lg },
-  code: { letterSpacing: 4 },
   // Scanners need dark modules inside a light margin, in both themes.
   qrCode: {
     alignSelf: "center",
