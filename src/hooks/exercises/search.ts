@@ -6,7 +6,7 @@ import {
 } from "@tanstack/react-query";
 
 import { getApi } from "@/api/client";
-import { getNextOffset } from "@/api/pagination";
+import { flattenPages, getNextOffset } from "@/api/pagination";
 import { TRANSIENT_QUERY } from "@/api/query-client";
 import { queryKeys } from "@/api/query-keys";
 import { readData } from "@/api/transport";
@@ -20,8 +20,10 @@ type SearchPage = Schemas["PaginatedExerciseList"] | null;
 
 const DEBOUNCE_DELAY_MS = 100;
 
-function flattenPages({ pages }: InfiniteData<SearchPage>): Exercise[] | null {
-  return pages[0] ? pages.flatMap((page) => page?.results ?? []) : null;
+function selectMatches({ pages }: InfiniteData<SearchPage>): Exercise[] | null {
+  return pages[0] ?
+      flattenPages({ pages: pages.filter((page) => page !== null) })
+    : null;
 }
 
 /**
@@ -54,7 +56,7 @@ function useExerciseSearch(
         ),
     initialPageParam: 0,
     getNextPageParam: (page) => page && getNextOffset(page),
-    select: flattenPages,
+    select: selectMatches,
     placeholderData: keepPreviousData,
     // The catalog answers at once after a failure.
     retry: false,
