@@ -56,19 +56,18 @@ function useLibraryResults(
     () => sortByName(catalog, language),
     [catalog, language]
   );
-
-  function getMatches(): Exercise[] {
+  const unfilteredMatches = useMemo((): Exercise[] => {
     if (query === "") return sortedCatalog;
     if (!canAskServer || search.isError)
       return searchCatalog(sortedCatalog, query);
     return search.data ?? sortedCatalog;
-  }
+  }, [sortedCatalog, query, canAskServer, search.isError, search.data]);
 
   function loadMore(): void {
     if (search.hasNextPage && !search.isFetching) void search.fetchNextPage();
   }
 
-  const matches = getMatches().filter((exercise) =>
+  const matches = unfilteredMatches.filter((exercise) =>
     matchesFilters(exercise, filters, user.id)
   );
   return {
