@@ -51,9 +51,11 @@ function useCaseloadPrefetch(): string[] | undefined {
         abortController.signal
       );
       if (abortController.signal.aborted) return;
-      setImageUrls(
-        summaries.flatMap(({ id }) => listCachedImageUrls(queryClient, id))
+      const urls = summaries.flatMap(({ id }) =>
+        listCachedImageUrls(queryClient, id)
       );
+      // Programs share most exercises, and every download run parses each URL.
+      setImageUrls([...new Set(urls)]);
     }, PREFETCH_DELAY_MS);
 
     return () => {
