@@ -111,9 +111,9 @@ def _load_histories(patients: PatientQuerySet) -> dict[UUID, History]:
     week_start = earliest_today - timedelta(weeks=1)
     lookback_start = earliest_today - timedelta(days=MISSED_DAYS_LOOKBACK_DAY_COUNT)
     scores = load_feedback_scores(patient_ids, since=week_start)
-    revisions = load_revisions(patient_ids, since=week_start)
     # Missed days count from the last feedback, so a recent entry makes older revisions irrelevant.
     ids_without_scores = [patient.id for patient in patients if patient.id not in scores]
+    revisions = load_revisions(patient_ids.exclude(id__in=ids_without_scores), since=week_start)
     revisions |= load_revisions(ids_without_scores, since=lookback_start)
     return {
         patient.id: History(patient.joined_on, revisions[patient.id], scores[patient.id])
