@@ -1,6 +1,6 @@
 """Attempt limits, counted in PostgreSQL so that they hold across workers."""
 
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from contextlib import AbstractContextManager, contextmanager
 from dataclasses import dataclass
 from datetime import timedelta
@@ -87,8 +87,9 @@ def limit_invite_emails(therapist_id: UUID) -> None:
     _count_attempt(_build_invite_email_limit(therapist_id))
 
 
-def delete_email_attempts(user_id: UUID) -> None:
-    limits = (_build_code_email_limit(str(user_id)), _build_invite_email_limit(user_id))
+def delete_email_attempts(user_ids: Collection[UUID]) -> None:
+    limits = [_build_code_email_limit(str(user_id)) for user_id in user_ids]
+    limits += [_build_invite_email_limit(user_id) for user_id in user_ids]
     Attempt.objects.filter(key_hash__in=[limit.key_hash for limit in limits]).delete()
 
 

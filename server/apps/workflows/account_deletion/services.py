@@ -28,7 +28,7 @@ def delete_account(*, user: User) -> None:
         emit_patient_updated(patient)
     for user_id in user_ids:
         disconnect_user(user_id)
-        delete_email_attempts(user_id)
+    delete_email_attempts(user_ids)
 
     if user.is_therapist:
         end_clinic_membership(user=user)
